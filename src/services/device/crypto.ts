@@ -1,4 +1,5 @@
 import type { Cipher, CryptoService } from '../crypto';
+import { toPlainBytes } from './plain-bytes';
 
 const ALGORITHM = 'aes-256-gcm';
 const KEY_LENGTH = 32;
@@ -30,11 +31,6 @@ export interface NodeCryptoModule {
     iv: Uint8Array,
     options: { authTagLength: number },
   ): NodeCipher & { setAuthTag(tag: Uint8Array): unknown };
-}
-
-/** Expo's native functions identify arrays by constructor name and reject a `Buffer`. */
-export function toPlainBytes(bytes: Uint8Array): Uint8Array {
-  return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }
 
 export function createCryptoService(
