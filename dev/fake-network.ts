@@ -1,0 +1,34 @@
+import type { NetworkInterface, NetworkService } from '@/services/network';
+
+import { ListenerSet } from './listener-set';
+
+export interface NetworkState {
+  isOnline: boolean;
+  interfaces: NetworkInterface[];
+}
+
+/** Starts on Wi-Fi. The address is the loopback one, so PC Link stays on this machine. */
+export class FakeNetwork implements NetworkService {
+  private state: NetworkState = {
+    isOnline: true,
+    interfaces: [{ name: 'wlan0', address: '127.0.0.1' }],
+  };
+  private readonly listeners = new ListenerSet();
+
+  async getNetworkInterfaces(): Promise<NetworkInterface[]> {
+    return this.state.interfaces;
+  }
+
+  async isOnline(): Promise<boolean> {
+    return this.state.isOnline;
+  }
+
+  addChangeListener(listener: () => void): () => void {
+    return this.listeners.add(listener);
+  }
+
+  setState(state: Partial<NetworkState>): void {
+    this.state = { ...this.state, ...state };
+    this.listeners.emit();
+  }
+}
