@@ -56,6 +56,14 @@ export interface RecordContent {
   attachments: AttachmentContent[];
 }
 
+/** An unsaved version of a record. A new record gets its id when its editor opens. */
+export interface RecordEdit {
+  recordId: string;
+  /** The `updatedAt` that the edit started from, or null for a new record. */
+  baseUpdatedAt: string | null;
+  content: RecordContent;
+}
+
 export interface RecordIdentity {
   id: string;
   createdAt: string;

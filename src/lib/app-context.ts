@@ -1,0 +1,20 @@
+import type { Services } from '@/services/services';
+
+import { openDatabase, type Database } from './database/database';
+import { createEmitter, type Emitter } from './emitter';
+
+/** `time` is a change that writes nothing: a resume, midnight, or a capsule's release. */
+export type DataChange =
+  { cause: 'write' | 'settings' | 'time' } | { cause: 'delete'; recordIds: string[] };
+
+/** The first parameter of every `lib/` function that reads or writes data. */
+export interface AppContext {
+  services: Services;
+  database: Database;
+  changes: Emitter<DataChange>;
+}
+
+export async function openAppContext(services: Services): Promise<AppContext> {
+  const database = await openDatabase(await services.openSqlConnection());
+  return { services, database, changes: createEmitter() };
+}
