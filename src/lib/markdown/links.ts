@@ -14,3 +14,9 @@ export function isWebUrl(url: string): boolean {
 export function isImageUrl(url: string): boolean {
   return IMAGE_EXTENSION.test(WEB_URL.exec(url)?.[2] ?? '');
 }
+
+/** Splits a web URL for a link card. The domain omits credentials, which can imitate a domain. */
+export function splitWebUrl(url: string): { domain: string; path: string } {
+  const [, host = '', path = ''] = WEB_URL.exec(url) ?? [];
+  return { domain: host.toLowerCase().replace(/^www\./, ''), path: path === '/' ? '' : path };
+}

@@ -1,3 +1,5 @@
+import { getBigrams, UNSPACED_RUN } from '@/lib/search/unspaced-runs';
+
 import { truncateText } from '../truncate-text';
 import { splitSentences } from './split-sentences';
 import { findStopwords } from './stopwords';
@@ -39,7 +41,10 @@ export function summarizeText(proseText: string): string | null {
 }
 
 function getTerms(sentence: string): string[] {
-  const spacedText = sentence.toLowerCase().normalize('NFC');
+  const spacedText = sentence
+    .toLowerCase()
+    .normalize('NFC')
+    .replace(UNSPACED_RUN, (run) => ` ${getBigrams(run).join(' ')} `);
   return spacedText.match(WORD) ?? [];
 }
 
