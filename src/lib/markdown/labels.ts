@@ -1,3 +1,4 @@
+import { normalizeUnicode } from '@/lib/normalize-unicode';
 import type { LabelKind } from '@/lib/records/types';
 
 export interface Label {
@@ -33,7 +34,7 @@ const EMAIL_ADDRESS_MIDDLE = /^[\p{L}\p{M}\p{N}.+-]@[A-Za-z0-9-]+\.[A-Za-z0-9-]{
 const MAX_EMAIL_MIDDLE_LENGTH = 70;
 
 export function normalizeLabelName(name: string): string {
-  return name.toLowerCase().normalize('NFC');
+  return normalizeUnicode(name.toLowerCase(), 'NFC');
 }
 
 /**

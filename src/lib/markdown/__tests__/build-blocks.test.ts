@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import type { Token } from 'markdown-it';
 
 import { buildMarkdownBlocks } from '../blocks/build-blocks';

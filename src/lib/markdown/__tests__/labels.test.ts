@@ -73,4 +73,8 @@ describe('normalizeLabelName', () => {
   it('returns lower case in NFC', () => {
     expect(normalizeLabelName('CAFE\u0301')).toBe('caf\u00e9');
   });
+
+  it('keeps at most 30 combining marks on one letter', () => {
+    expect(normalizeLabelName(`q${'\u0316'.repeat(100)}`)).toBe(`q${'\u0316'.repeat(30)}`);
+  });
 });

@@ -1,3 +1,4 @@
+import { normalizeUnicode } from '@/lib/normalize-unicode';
 import { getBigrams, UNSPACED_RUN } from '@/lib/search/unspaced-runs';
 
 import { truncateText } from '../truncate-text';
@@ -41,10 +42,10 @@ export function summarizeText(proseText: string): string | null {
 }
 
 function getTerms(sentence: string): string[] {
-  const spacedText = sentence
-    .toLowerCase()
-    .normalize('NFC')
-    .replace(UNSPACED_RUN, (run) => ` ${getBigrams(run).join(' ')} `);
+  const spacedText = normalizeUnicode(sentence.toLowerCase(), 'NFC').replace(
+    UNSPACED_RUN,
+    (run) => ` ${getBigrams(run).join(' ')} `,
+  );
   return spacedText.match(WORD) ?? [];
 }
 
