@@ -30,8 +30,42 @@ CREATE INDEX records_timeline ON records (event_at, created_at, id);
 CREATE INDEX records_type_timeline ON records (type, event_at, created_at, id);
 CREATE INDEX records_created_at ON records (created_at);
 CREATE INDEX records_end_at ON records (end_at, event_at) WHERE end_at IS NOT NULL;
+-- Schedules longer than 7 days; see day-conditions.ts.
+CREATE INDEX records_long_schedules ON records (end_at, event_at)
+  WHERE end_at - event_at > 604800000;
+CREATE INDEX records_mood ON records (event_at, mood) WHERE mood IS NOT NULL;
 CREATE INDEX records_release_at ON records (release_at) WHERE release_at IS NOT NULL;
 CREATE INDEX records_notify_at ON records (notify_at) WHERE notify_at IS NOT NULL;
+
+-- An edit replaces a record's row, so the summaries below need no UPDATE trigger.
+CREATE TABLE type_counts (type TEXT PRIMARY KEY, record_count INTEGER NOT NULL) WITHOUT ROWID;
+
+-- The first and last created_at in each period of 2^26 ms (18.6 hours). A period is shorter than
+-- any local day, so these two times give its active days in every time zone.
+CREATE TABLE creation_periods (
+  period_index INTEGER PRIMARY KEY,
+  first_created_at INTEGER NOT NULL,
+  last_created_at INTEGER NOT NULL
+);
+
+CREATE TRIGGER summarize_inserted_record AFTER INSERT ON records BEGIN
+  INSERT INTO type_counts VALUES (new.type, 1)
+    ON CONFLICT DO UPDATE SET record_count = record_count + 1;
+  INSERT INTO creation_periods VALUES (new.created_at >> 26, new.created_at, new.created_at)
+    ON CONFLICT DO UPDATE SET
+      first_created_at = min(first_created_at, new.created_at),
+      last_created_at = max(last_created_at, new.created_at);
+END;
+CREATE TRIGGER summarize_deleted_record AFTER DELETE ON records BEGIN
+  UPDATE type_counts SET record_count = record_count - 1 WHERE type = old.type;
+  DELETE FROM creation_periods WHERE period_index = old.created_at >> 26 AND NOT EXISTS (
+    SELECT 1 FROM records WHERE created_at BETWEEN first_created_at AND last_created_at
+  );
+  UPDATE creation_periods SET
+    first_created_at = (SELECT min(created_at) FROM records WHERE created_at >= first_created_at),
+    last_created_at = (SELECT max(created_at) FROM records WHERE created_at <= last_created_at)
+  WHERE period_index = old.created_at >> 26;
+END;
 
 -- A record whose deleted flag is set. Only its id remains, so no query can return its content.
 CREATE TABLE deleted_records (id TEXT PRIMARY KEY) WITHOUT ROWID;

@@ -1,0 +1,68 @@
+import dayjs from 'dayjs';
+
+import type { DayKey } from '@/lib/dates/local-days';
+import { MAX_YEAR, MIN_YEAR } from '@/lib/records/limits';
+
+/** A calendar month as `YYYY-MM`. */
+export type MonthKey = string;
+
+export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
+
+export function getMonthOfDay(day: DayKey): MonthKey {
+  return day.slice(0, 7);
+}
+
+export function getYear(monthOrDay: MonthKey | DayKey): number {
+  return Number(monthOrDay.slice(0, 4));
+}
+
+export function getDayOfMonth(day: DayKey): number {
+  return Number(day.slice(8));
+}
+
+/** `monthIndex` is 0 for January and may overflow. Stops at the years that a record can have. */
+export function createMonthKey(year: number, monthIndex: number): MonthKey {
+  const monthCount = Math.min(
+    Math.max(year * MONTHS_PER_YEAR + monthIndex, MIN_YEAR * MONTHS_PER_YEAR),
+    (MAX_YEAR + 1) * MONTHS_PER_YEAR - 1,
+  );
+  const monthNumber = String((monthCount % MONTHS_PER_YEAR) + 1).padStart(2, '0');
+  return `${Math.floor(monthCount / MONTHS_PER_YEAR)}-${monthNumber}`;
+}
+
+export function addMonths(month: MonthKey, monthCount: number): MonthKey {
+  return createMonthKey(getYear(month), dayjs(month).month() + monthCount);
+}
+
+/** Returns the month's last day if it has fewer than `dayOfMonth` days. */
+export function getDayInMonth(month: MonthKey, dayOfMonth: number): DayKey {
+  return `${month}-${String(Math.min(dayOfMonth, dayjs(month).daysInMonth())).padStart(2, '0')}`;
+}
+
+export function listMonthDays(month: MonthKey): DayKey[] {
+  return Array.from(
+    { length: dayjs(month).daysInMonth() },
+    (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
+  );
+}
+
+/** Splits consecutive `days` into weeks of seven. Null pads the first and the last week. */
+export function splitIntoWeeks(days: DayKey[], firstWeekday: number): (DayKey | null)[][] {
+  const paddingCount = (dayjs(days[0]).day() - firstWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const weekCount = Math.ceil((paddingCount + days.length) / DAYS_PER_WEEK);
+  return Array.from({ length: weekCount }, (_, weekIndex) =>
+    Array.from(
+      { length: DAYS_PER_WEEK },
+      (_, dayIndex) => days[weekIndex * DAYS_PER_WEEK + dayIndex - paddingCount] ?? null,
+    ),
+  );
+}
+
+/** Returns a time on each weekday, starting at `firstWeekday`, from which to format its name. */
+export function listWeekdayTimes(firstWeekday: number): number[] {
+  const sunday = dayjs('2023-01-01T12:00');
+  return Array.from({ length: DAYS_PER_WEEK }, (_, index) =>
+    sunday.add(firstWeekday + index, 'day').valueOf(),
+  );
+}
