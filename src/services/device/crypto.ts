@@ -56,6 +56,10 @@ export function createCryptoService(
     },
 
     createDecryptor(key, iv, tag): Cipher {
+      // react-native-quick-crypto ignores `authTagLength` here and verifies a tag of even one byte.
+      if (tag.length !== TAG_LENGTH) {
+        throw new RangeError(`tag length ${tag.length} is not ${TAG_LENGTH}`);
+      }
       const options = { authTagLength: TAG_LENGTH };
       const decipher = cryptoModule.createDecipheriv(ALGORITHM, key, iv, options);
       decipher.setAuthTag(tag);
