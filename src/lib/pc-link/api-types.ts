@@ -62,6 +62,13 @@ export interface RecordListResponse {
   nextCursor: string | null;
 }
 
+/** `GET /upcoming`: the future records that the unfiltered Timeline collapses. */
+export interface UpcomingResponse {
+  recordCount: number;
+  /** The cursor at which the visible records start, or null if none is collapsed. */
+  cursor: string | null;
+}
+
 export interface ApiLabelCount {
   name: string;
   recordCount: number;
@@ -82,6 +89,8 @@ interface RecordFields extends Partial<Omit<RecordContent, 'checklistItems' | 'a
 /** `POST /records` */
 export interface CreateRecordRequest extends RecordFields {
   type: RecordContent['type'];
+  /** With an id, a repeated request gets `conflict` instead of creating a second record. */
+  id?: string;
 }
 
 /** `PUT /records/:id` */
