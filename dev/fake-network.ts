@@ -1,6 +1,5 @@
+import { createEmitter } from '@/lib/emitter';
 import type { NetworkInterface, NetworkService } from '@/services/network';
-
-import { ListenerSet } from './listener-set';
 
 export interface NetworkState {
   isOnline: boolean;
@@ -13,7 +12,7 @@ export class FakeNetwork implements NetworkService {
     isOnline: true,
     interfaces: [{ name: 'wlan0', address: '127.0.0.1' }],
   };
-  private readonly listeners = new ListenerSet();
+  private readonly changes = createEmitter<void>();
 
   async getNetworkInterfaces(): Promise<NetworkInterface[]> {
     return this.state.interfaces;
@@ -24,11 +23,11 @@ export class FakeNetwork implements NetworkService {
   }
 
   addChangeListener(listener: () => void): () => void {
-    return this.listeners.add(listener);
+    return this.changes.addListener(listener);
   }
 
   setState(state: Partial<NetworkState>): void {
     this.state = { ...this.state, ...state };
-    this.listeners.emit();
+    this.changes.emit();
   }
 }

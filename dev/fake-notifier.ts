@@ -1,7 +1,6 @@
+import { createEmitter } from '@/lib/emitter';
 import type { Clock } from '@/services/clock';
 import type { Notifier, NotifierPermissions } from '@/services/notifier';
-
-import { ListenerSet } from './listener-set';
 
 export interface FakeNotification {
   /** The record's id. */
@@ -19,8 +18,8 @@ export class FakeNotifier implements Notifier {
   readonly delivered = new Map<string, FakeNotification>();
   /** Every notification that has fired, in order. */
   readonly fired: FakeNotification[] = [];
-  /** Reports changes of `pending` and `delivered`. */
-  readonly changeListeners = new ListenerSet();
+  /** Reports changes of `pending` and `delivered`, and answered prompts. */
+  readonly changes = createEmitter<void>();
 
   permissions: NotifierPermissions = { notifications: 'granted', exactAlarms: 'notRequired' };
   /** The user's answer to `requestPermission`. */
@@ -30,7 +29,7 @@ export class FakeNotifier implements Notifier {
   scheduleError: Error | null = null;
 
   private readonly timerCancellations = new Map<string, () => void>();
-  private readonly responseListeners = new ListenerSet<string>();
+  private readonly responseListeners = new Set<(recordId: string) => void>();
   private launchRecordId: string | null = null;
 
   constructor(private readonly clock: Clock) {}
@@ -65,14 +64,15 @@ export class FakeNotifier implements Notifier {
     const canChange =
       this.permissions[kind] === (kind === 'notifications' ? 'undetermined' : 'denied');
     if (canChange) this.permissions = { ...this.permissions, [kind]: this.promptResponse };
+    this.changes.emit();
   }
 
   addResponseListener(listener: (recordId: string) => void): () => void {
-    const unsubscribe = this.responseListeners.add(listener);
+    this.responseListeners.add(listener);
     const recordId = this.launchRecordId;
     this.launchRecordId = null;
     if (recordId !== null) listener(recordId);
-    return unsubscribe;
+    return () => void this.responseListeners.delete(listener);
   }
 
   /** Adds a request that outlived the app's process, whatever the permissions are now. */
@@ -81,19 +81,19 @@ export class FakeNotifier implements Notifier {
     this.pending.set(notification.id, notification);
     const cancelTimer = this.clock.setTimer(notification.fireAt, () => this.fire(notification));
     this.timerCancellations.set(notification.id, cancelTimer);
-    this.changeListeners.emit();
+    this.changes.emit();
   }
 
   /** Without a response listener, this is a cold start: the first listener receives the tap. */
   tap(recordId: string): void {
     this.dismiss(recordId);
     if (this.responseListeners.size === 0) this.launchRecordId = recordId;
-    this.responseListeners.emit(recordId);
+    this.responseListeners.forEach((listener) => listener(recordId));
   }
 
   dismiss(notificationId: string): void {
     this.delivered.delete(notificationId);
-    this.changeListeners.emit();
+    this.changes.emit();
   }
 
   private fire(notification: FakeNotification): void {
@@ -102,7 +102,7 @@ export class FakeNotifier implements Notifier {
       this.fired.push(notification);
       this.delivered.set(notification.id, notification);
     }
-    this.changeListeners.emit();
+    this.changes.emit();
   }
 
   private removePending(notificationId: string): void {
