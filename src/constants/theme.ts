@@ -101,6 +101,7 @@ export const textVariants = {
   display: { fontFamily: fontFamilies.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
   title: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 26 },
   itemTitle: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 22 },
+  rowTitle: { fontFamily: fontFamilies.medium, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 24 },
   secondary: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },
   control: { fontFamily: fontFamilies.medium, fontSize: 14, lineHeight: 20 },
@@ -126,7 +127,7 @@ export type FontStep = (typeof FONT_STEPS)[number];
 export const fontScales: Record<FontStep, number> = { 1: 0.9, 2: 1, 3: 1.12, 4: 1.25, 5: 1.4 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
-export const radii = { sm: 6, md: 10, lg: 14, pill: 999 } as const;
+export const radii = { sm: 6, md: 10, lg: 14, xl: 22, pill: 999 } as const;
 export const SCREEN_MARGIN = spacing.lg;
 export const MIN_TOUCH_SIZE = 44;
 

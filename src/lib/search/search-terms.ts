@@ -1,3 +1,5 @@
+import { normalizeUnicode } from '@/lib/normalize-unicode';
+
 import { getBigrams, UNSPACED_RUN } from './unspaced-runs';
 
 const WORD_OR_SYMBOL = /[\p{L}\p{N}\p{Co}\p{M}]+|\p{So}/gu;
@@ -5,7 +7,7 @@ const VARIATION_SELECTOR = /[\uFE00-\uFE0F]/g;
 
 /** The index's tokenizer removes Latin accents; compatibility forms and case are folded here. */
 function foldText(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replace(VARIATION_SELECTOR, '');
+  return normalizeUnicode(text, 'NFKC').toLowerCase().replace(VARIATION_SELECTOR, '');
 }
 
 function splitWords(text: string): string[] {

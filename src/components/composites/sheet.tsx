@@ -1,0 +1,62 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, Modal, Platform } from 'react-native';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { timings } from '@/components/motion';
+
+import { SheetPanel, type SheetPanelProps } from './sheet-panel';
+
+export interface SheetProps extends Omit<SheetPanelProps, 'openFraction'> {
+  isVisible: boolean;
+  /**
+   * Called when the sheet has left the screen. Open another sheet, a system picker or a screen
+   * that takes the keyboard from here: iOS presents one modal at a time.
+   */
+  onHidden?(): void;
+}
+
+/** The bottom sheet. `onClose` reports a tap on the scrim, a drag down, or Android's Back. */
+export function Sheet({ isVisible, onHidden, ...panelProps }: SheetProps): ReactElement {
+  // Stays true during the closing animation.
+  const [isPresented, setIsPresented] = useState(isVisible);
+  if (isVisible && !isPresented) setIsPresented(true);
+  const openFraction = useSharedValue(0);
+
+  useEffect(() => {
+    if (!isPresented) return;
+    if (isVisible) {
+      Keyboard.dismiss();
+      openFraction.set(withTiming(1, timings.slow));
+      return;
+    }
+    openFraction.set(
+      withTiming(0, timings.fast, (isFinished) => {
+        if (isFinished) scheduleOnRN(setIsPresented, false);
+      }),
+    );
+  }, [isVisible, isPresented, openFraction]);
+
+  // Only iOS removes a modal asynchronously, and it reports that through `onDismiss`.
+  const isDismissalReported = Platform.OS === 'ios';
+  const wasPresented = useRef(false);
+  const notifyHidden = useEffectEvent(() => onHidden?.());
+  useEffect(() => {
+    if (wasPresented.current && !isPresented && !isDismissalReported) notifyHidden();
+    wasPresented.current = isPresented;
+  }, [isPresented, isDismissalReported]);
+
+  return (
+    <Modal
+      aria-label={panelProps.title}
+      visible={isPresented}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={panelProps.onClose}
+      onDismiss={isDismissalReported ? onHidden : undefined}
+    >
+      <SheetPanel {...panelProps} openFraction={openFraction} />
+    </Modal>
+  );
+}
