@@ -1,0 +1,89 @@
+// The first line of a backup file, and the password's encoding. See docs/backup-format.md.
+import { Buffer } from 'buffer';
+import { z } from 'zod';
+
+import { countCharacters } from '@/lib/records/limits';
+
+import { BackupFileError } from './errors';
+import { MAX_KDF_ITERATIONS, MIN_PASSWORD_LENGTH } from './limits';
+
+export const SALT_LENGTH = 16;
+export const IV_LENGTH = 12;
+export const TAG_LENGTH = 16;
+export const KDF_ITERATIONS = 200_000;
+export const MAX_HEADER_LENGTH = 4096;
+
+const FORMAT_NAME = 'nhb';
+const FORMAT_VERSION = 1;
+const NEWLINE = 0x0a;
+// A flipped bit spoils at most one of these, so a damaged backup is still recognized as one.
+const HEADER_FRAGMENT = /"format":\s*"nhb"|"kdfIterations":/;
+
+export interface BackupHeader {
+  salt: Uint8Array;
+  iv: Uint8Array;
+  kdfIterations: number;
+}
+
+function createBytesSchema(byteCount: number) {
+  return z
+    .base64()
+    .transform((text) => new Uint8Array(Buffer.from(text, 'base64')))
+    .refine((bytes) => bytes.length === byteCount, { error: `must be ${byteCount} bytes` });
+}
+
+const identitySchema = z.object({ format: z.string(), version: z.number().optional() });
+const headerSchema = z.object({
+  format: z.literal(FORMAT_NAME),
+  version: z.literal(FORMAT_VERSION),
+  salt: createBytesSchema(SALT_LENGTH),
+  iv: createBytesSchema(IV_LENGTH),
+  kdfIterations: z.int().min(1).max(MAX_KDF_ITERATIONS),
+});
+
+export function encodeHeader({ salt, iv, kdfIterations }: BackupHeader): Uint8Array {
+  const json = JSON.stringify({
+    format: FORMAT_NAME,
+    version: FORMAT_VERSION,
+    salt: Buffer.from(salt).toString('base64'),
+    iv: Buffer.from(iv).toString('base64'),
+    kdfIterations,
+  });
+  return new TextEncoder().encode(`${json}\n`);
+}
+
+function parseJsonOrNull(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/** Parses the first bytes of a file. `length` includes the newline. Throws `BackupFileError`. */
+export function decodeHeader(firstBytes: Uint8Array): { header: BackupHeader; length: number } {
+  const length = firstBytes.indexOf(NEWLINE) + 1;
+  const line = new TextDecoder().decode(length > 0 ? firstBytes.subarray(0, length) : firstBytes);
+  const json = parseJsonOrNull(line);
+
+  const identity = identitySchema.safeParse(json).data;
+  const isBackup = identity ? identity.format === FORMAT_NAME : HEADER_FRAGMENT.test(line);
+  if (!isBackup) throw new BackupFileError('notBackup', `file has no ${FORMAT_NAME} header`);
+  if (identity?.version !== undefined && identity.version > FORMAT_VERSION) {
+    const message = `version ${identity.version} exceeds supported version ${FORMAT_VERSION}`;
+    throw new BackupFileError('newerVersion', message);
+  }
+  const { data: header, error } = headerSchema.safeParse(json);
+  if (error) throw new BackupFileError('undecryptable', `invalid header: ${error.message}`);
+  if (length === 0) throw new BackupFileError('undecryptable', 'header has no newline');
+  return { header, length };
+}
+
+/** Keyboards differ in whether they compose accents, so both forms give the same key. */
+export function encodePassword(password: string): Uint8Array {
+  return new TextEncoder().encode(password.normalize('NFC'));
+}
+
+export function isPasswordLongEnough(password: string): boolean {
+  return countCharacters(password.normalize('NFC')) >= MIN_PASSWORD_LENGTH;
+}
