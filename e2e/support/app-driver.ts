@@ -1,6 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import type { TabName } from '@/constants/routes';
 import type { FontStep } from '@/constants/theme';
+import type { Preferences } from '@/store/preferences-slice';
 
 import type { PhoneSettings } from '../../dev/browser/phone-settings';
 // Declares `window.preview`.
@@ -12,14 +14,13 @@ import type { SeedRecord } from '../../dev/sample-data/seed-records';
 export const TEST_TIME = '2027-03-17T10:00:00.000Z';
 
 type TypeName = 'Memo' | 'To-do' | 'Idea' | 'Schedule' | 'Emotion' | 'Time capsule';
-type TabName = 'Timeline' | 'Calendar' | 'Stats' | 'Settings';
 
 interface OpenOptions extends PhoneSettings {
   sample?: 'demo';
   recordCount?: number;
   /** Stored before the app starts. See `completeRecord` for the defaults. */
   records?: Partial<SeedRecord>[];
-  preferences?: { theme?: 'system' | 'light' | 'dark'; fontStep?: FontStep; lastTab?: string };
+  preferences?: Partial<Preferences>;
 }
 
 interface RecordFields {
@@ -45,12 +46,7 @@ export class AppDriver {
     await this.configure({ now: TEST_TIME, shouldOpenTabs: false, ...settings });
     if (records) await this.page.evaluate((items) => window.preview.addRecords(items), records);
     if (preferences || this.defaultFontStep) {
-      const defaults = {
-        theme: 'system',
-        fontStep: this.defaultFontStep ?? 2,
-        lastTab: 'Timeline',
-      };
-      const json = JSON.stringify({ ...defaults, ...preferences });
+      const json = JSON.stringify({ fontStep: this.defaultFontStep ?? undefined, ...preferences });
       await this.page.evaluate((value) => localStorage.setItem('preferences', value), json);
     }
     await this.launch();
