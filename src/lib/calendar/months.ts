@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import type { DayKey } from '@/lib/dates/local-days';
+import { getDayStart, type DayKey } from '@/lib/dates/local-days';
 import { MAX_YEAR, MIN_YEAR } from '@/lib/records/limits';
 
 /** A calendar month as `YYYY-MM`. */
@@ -23,16 +23,26 @@ export function getDayOfMonth(day: DayKey): number {
 
 /** `monthIndex` is 0 for January and may overflow. Stops at the years that a record can have. */
 export function createMonthKey(year: number, monthIndex: number): MonthKey {
-  const monthCount = Math.min(
+  const ordinal = Math.min(
     Math.max(year * MONTHS_PER_YEAR + monthIndex, MIN_YEAR * MONTHS_PER_YEAR),
     (MAX_YEAR + 1) * MONTHS_PER_YEAR - 1,
   );
-  const monthNumber = String((monthCount % MONTHS_PER_YEAR) + 1).padStart(2, '0');
-  return `${Math.floor(monthCount / MONTHS_PER_YEAR)}-${monthNumber}`;
+  const monthNumber = String((ordinal % MONTHS_PER_YEAR) + 1).padStart(2, '0');
+  return `${Math.floor(ordinal / MONTHS_PER_YEAR)}-${monthNumber}`;
+}
+
+/** Numbers months consecutively. `createMonthKey(0, ordinal)` is the inverse. */
+export function getMonthOrdinal(month: MonthKey): number {
+  return getYear(month) * MONTHS_PER_YEAR + Number(month.slice(5)) - 1;
 }
 
 export function addMonths(month: MonthKey, monthCount: number): MonthKey {
-  return createMonthKey(getYear(month), dayjs(month).month() + monthCount);
+  return createMonthKey(0, getMonthOrdinal(month) + monthCount);
+}
+
+/** Returns a time in the middle of `month`, from which to format its name. */
+export function getMonthTime(month: MonthKey): number {
+  return getDayStart(`${month}-15`);
 }
 
 /** Returns the month's last day if it has fewer than `dayOfMonth` days. */

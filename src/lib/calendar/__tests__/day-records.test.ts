@@ -1,5 +1,5 @@
 /** @jest-environment ./dev/jest/time-zone-environment.js */
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { toDayKey } from '@/lib/dates/local-days';
 

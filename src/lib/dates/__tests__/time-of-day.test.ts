@@ -15,3 +15,9 @@ it('keeps a skipped time on its day', () => {
     Date.parse('2026-09-06T01:30-03:00'),
   );
 });
+
+it('stops at the last time that a record can have', () => {
+  setTimeZone('America/Santiago');
+
+  expect(getTimeOnDay('9999-12-31', { hour: 23, minute: 0 })).toBe(Date.parse('9999-12-31T23:59Z'));
+});
