@@ -11,7 +11,13 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { timings } from '@/components/motion';
-import { addMonths, createMonthKey, getMonthOrdinal, type MonthKey } from '@/lib/calendar/months';
+import {
+  addMonths,
+  createMonthKey,
+  getMonthOrdinal,
+  listAdjacentMonths,
+  type MonthKey,
+} from '@/lib/calendar/months';
 
 const ACTIVATION_DISTANCE = 12;
 // A swipe turns the page if, continued at its speed for this long, it covers this part of a page.
@@ -45,7 +51,7 @@ interface MonthPagerProps {
 
 /** Slides between months, following the finger or a change of `month`. */
 export function MonthPager({ month, onChangeMonth, renderMonth }: MonthPagerProps): ReactElement {
-  const months = [...new Set([addMonths(month, -1), month, addMonths(month, 1)])];
+  const months = listAdjacentMonths(month);
   const ordinal = getMonthOrdinal(month);
   const minOrdinal = getMonthOrdinal(addMonths(month, -1));
   const maxOrdinal = getMonthOrdinal(addMonths(month, 1));

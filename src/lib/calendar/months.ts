@@ -76,3 +76,8 @@ export function listWeekdayTimes(firstWeekday: number): number[] {
     sunday.add(firstWeekday + index, 'day').valueOf(),
   );
 }
+
+/** Returns `month` between its neighbors, or with only one at the limits of record dates. */
+export function listAdjacentMonths(month: MonthKey): MonthKey[] {
+  return [...new Set([addMonths(month, -1), month, addMonths(month, 1)])];
+}
