@@ -18,7 +18,7 @@ import { Screen } from './screen';
 interface TransferScreenProps {
   title: 'Backup' | 'Restore' | 'Import' | 'Export';
   /** While it runs, its progress replaces `children` and `footer`, and leaving asks first. */
-  task: TransferTask;
+  task?: TransferTask;
   /** Set when the step shows the task's failure at a field. The default is above `footer`. */
   isFailureShownAtField?: boolean;
   /** The step's buttons. They stay above the keyboard. */
@@ -40,14 +40,14 @@ export function TransferScreen({
   const [footerHeight, setFooterHeight] = useState(0);
   const [leaveAction, setLeaveAction] = useState<NavigationAction | null>(null);
 
-  const { progress, failure } = task;
+  const { progress = null, failure = null } = task ?? {};
   // Once the last record is written, the commit goes ahead.
   const canCancel = progress !== null && !(progress.stage === 'commit' && progress.percent === 100);
   usePreventRemove(progress !== null, ({ data }) => setLeaveAction(data.action));
   if (leaveAction && !canCancel) setLeaveAction(null);
 
   function stopAndLeave(): void {
-    task.cancel();
+    task?.cancel();
     setLeaveAction(null);
     if (leaveAction) navigation.dispatch(leaveAction);
   }
@@ -80,8 +80,8 @@ export function TransferScreen({
               label="Cancel"
               variant="secondary"
               disabled={!canCancel}
-              isBusy={task.isCancelling}
-              onPress={task.cancel}
+              isBusy={task?.isCancelling}
+              onPress={task?.cancel}
             />
           ) : (
             footer

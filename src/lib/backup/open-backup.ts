@@ -29,20 +29,12 @@ export interface OpenedBackup {
   entries: Map<string, ZipEntry>;
 }
 
-/** Rejects with `BackupFileError`, and removes the copy, unless a password could open it. */
-export async function inspectBackupFile(
-  { services: { files } }: AppContext,
-  file: PickedFile,
-): Promise<BackupFile> {
-  try {
-    return await withFileReader(files, file.path, async (reader) => {
-      await readEncryptedLayout(reader);
-      return { ...file, size: reader.size };
-    });
-  } catch (error) {
-    await removeTemporaryPath(files, file.path);
-    throw error;
-  }
+/** Rejects with `BackupFileError` if no password could open the file. */
+export function inspectBackupFile(context: AppContext, file: PickedFile): Promise<BackupFile> {
+  return withFileReader(context.services.files, file.path, async (reader) => {
+    await readEncryptedLayout(reader);
+    return { ...file, size: reader.size };
+  });
 }
 
 async function readJsonEntry(
@@ -82,10 +74,7 @@ async function readArchive(
   return { records, entries };
 }
 
-/**
- * Decrypts `file` to a temporary zip and validates its records. A failure removes the zip and
- * keeps `file` for another attempt; success removes `file`, whose space the restore needs.
- */
+/** Decrypts `file` to a temporary zip and validates its records. A failure removes the zip. */
 export async function openBackup(
   context: AppContext,
   file: BackupFile,
@@ -107,7 +96,6 @@ export async function openBackup(
       ),
     );
     const content = await withFileReader(files, archivePath, (zip) => readArchive(monitor, zip));
-    await removeTemporaryPath(files, file.path);
     return { archivePath, ...content };
   } catch (error) {
     await removeTemporaryPath(files, archivePath);
