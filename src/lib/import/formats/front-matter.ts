@@ -1,0 +1,69 @@
+import { parseDocument } from 'yaml';
+
+// The YAML parser runs in one piece on the UI thread. A longer block is treated as text.
+const MAX_FRONT_MATTER_LENGTH = 2_000_000;
+const FRONT_MATTER = /^\s*---[ \t]*\n((?:[^\n]*\n)*?)(?:---|\.\.\.)[ \t]*(?:\n|$)/;
+const FIELD_START = /^(?=[^\s#:-][^:\n]*:)/m;
+// YAML would drop the rest of `title: Day #3` or `tags: #walk` as a comment.
+const VALUE_WITH_HASH = /(?<![^\n])((?:title|tags?): +(?=[^\s"'[{|>])| *- +(?=#))([^#\n]*#[^\n]*)/gi;
+
+export interface FrontMatterField {
+  /** As written. */
+  key: string;
+  /** Scalars are always strings, so `title: 001` keeps its zeros. */
+  value: unknown;
+}
+
+export interface MarkdownFile {
+  /** By lower-cased key without spaces and punctuation: `Created At` is `createdat`. */
+  fields: Map<string, FrontMatterField>;
+  content: string;
+}
+
+/** Returns null unless `source` is a valid YAML mapping. */
+function parseMapping(source: string): Map<unknown, unknown> | null {
+  const document = parseDocument(source, { schema: 'failsafe', uniqueKeys: false, logLevel: 'error' });
+  if (document.errors.length > 0) return null;
+  try {
+    const value: unknown = document.toJS({ mapAsMap: true });
+    return value instanceof Map ? value : null;
+  } catch (error) {
+    // An alias without an anchor, as in `title: *draft*`.
+    if (error instanceof ReferenceError) return null;
+    throw error;
+  }
+}
+
+/** Repairs the two usual faults of typed YAML: uneven list indentation and an unquoted colon. */
+function repairField(source: string): string {
+  const [, key, value] = /^([^:\n]+): +(\S.*)\n*$/.exec(source) ?? [];
+  if (value !== undefined) return `${key}: ${JSON.stringify(value.trim())}`;
+  return source.replace(/^[ \t]*- /gm, '  - ');
+}
+
+/** `text` has LF line endings. Lines of the front matter that are not YAML stay in `content`. */
+export function splitFrontMatter(text: string): MarkdownFile {
+  const fields = new Map<string, FrontMatterField>();
+  const [block, writtenSource = ''] = FRONT_MATTER.exec(text.slice(0, MAX_FRONT_MATTER_LENGTH)) ?? [];
+  if (block === undefined) return { fields, content: text };
+
+  const source = writtenSource.replace(
+    VALUE_WITH_HASH,
+    (_line, prefix: string, value: string) => prefix + JSON.stringify(value.trim()),
+  );
+  let unreadText = '';
+  const wholeMapping = parseMapping(source);
+  // Parsing field by field keeps one invalid line from hiding the date.
+  for (const fieldSource of wholeMapping ? [source] : source.split(FIELD_START)) {
+    const mapping =
+      wholeMapping ?? parseMapping(fieldSource) ?? parseMapping(repairField(fieldSource));
+    if (mapping === null) unreadText += fieldSource;
+    for (const [yamlKey, value] of mapping ?? []) {
+      const key = String(yamlKey);
+      fields.set(key.toLowerCase().replace(/[\s_-]/g, ''), { key, value });
+    }
+  }
+  // Two horizontal rules around prose are not front matter.
+  if (fields.size === 0 && unreadText.trim() !== '') return { fields, content: text };
+  return { fields, content: unreadText + text.slice(block.length) };
+}
