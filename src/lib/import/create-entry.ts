@@ -10,6 +10,7 @@ export function createEntry(fields: EntryFields): ImportEntry {
   return {
     ...createDefaultContent('memo', 0),
     labels: [],
+    attachments: [],
     ...fields,
     createdAt,
     updatedAt: fields.updatedAt ?? createdAt,

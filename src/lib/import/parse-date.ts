@@ -13,7 +13,8 @@ const DAY_AND_TIME = /^(.*?\d)(?:(?:T|,? (?:at )?)(\d{1,2}:\d{2}.*))?$/;
 const YEAR_FIRST_DAY = /^(\d{4})(?:[-/.] ?(\d{1,2})[-/.] ?(\d{1,2})|(\d{2})(\d{2}))$/;
 const YEAR_LAST_DAY = /^(\d{1,2})([-/.]) ?(\d{1,2})\2 ?(\d{4})$/;
 const NAMED_MONTH_FORMATS = ['MMMM D YYYY', 'MMM D YYYY', 'D MMMM YYYY', 'D MMM YYYY'];
-const TIME = /^(\d{1,2})[:.h](\d{2})(?:[:.](\d{2})(?:[.,](\d+))?)? ?(Z|UTC|[+-]\d{2}(?::?\d{2})?)?$/i;
+const TIME =
+  /^(\d{1,2})[:.h](\d{2})(?:[:.](\d{2})(?:[.,](\d+))?)? ?(Z|UTC|[+-]\d{2}(?::?\d{2})?)?$/i;
 const MERIDIEM = /(a\.? ?m\.?|오전|上午|午前)|(p\.? ?m\.?|오후|下午|午後)/i;
 
 function padNumber(value: string | number): string {

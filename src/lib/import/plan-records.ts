@@ -13,6 +13,13 @@ function isEntryEmpty(entry: ImportEntry): boolean {
   return isContentEmpty({ ...entry, checklistItems, attachments: [] });
 }
 
+/** Without an id from the source, two entries that look the same may still be two entries. */
+function isCopy(entry: ImportEntry, original: ImportEntry): boolean {
+  const serialize = (version: ImportEntry): string =>
+    JSON.stringify({ ...version, sourceName: '' });
+  return entry.hasSourceId === true && serialize(entry) === serialize(original);
+}
+
 /** Gives each entry its id and fits it into records. `fileSizes` is by source path. */
 export async function planRecords(
   entries: ImportEntry[],
@@ -23,16 +30,11 @@ export async function planRecords(
   const records: PlannedRecord[] = [];
   const notices: ImportNotice[] = [];
   const deduplicateId = createIdDeduplicator();
+  const firstEntries = new Map<string, ImportEntry>();
 
   for (const entry of entries) {
     await monitor.advance();
     const { sourceName } = entry;
-    const sourceId = entry.id ?? deriveId(entry.sourceKey);
-    const id = deduplicateId(sourceId);
-    if (id !== sourceId && entry.isSourceKeyUnique) {
-      notices.push({ reason: 'repeatedEntry', sourceName });
-      continue;
-    }
     const attachments = entry.attachments.filter(({ sourcePath }) => {
       const isOversized = (fileSizes.get(sourcePath) ?? 0) > MAX_ATTACHMENT_BYTES;
       if (isOversized) notices.push({ reason: 'oversizedFile', sourceName: sourcePath });
@@ -42,6 +44,14 @@ export async function planRecords(
       notices.push({ reason: 'empty', sourceName });
       continue;
     }
+    const sourceId = entry.id ?? deriveId(entry.sourceKey);
+    const firstEntry = firstEntries.get(sourceId);
+    if (firstEntry === undefined) firstEntries.set(sourceId, entry);
+    else if (isCopy(entry, firstEntry)) {
+      notices.push({ reason: 'repeatedEntry', sourceName });
+      continue;
+    }
+    const id = deduplicateId(sourceId);
     const parts = splitEntry({ ...entry, attachments }, id);
     if (parts.length > 1) notices.push({ reason: 'continued', sourceName });
     records.push(...parts);

@@ -41,7 +41,9 @@ async function createAttachmentIdAllocator(
   { database, services }: AppContext,
   records: PlannedRecord[],
 ): Promise<(preferredId: string | undefined) => string> {
-  const preferredIds = records.flatMap((record) => record.attachments.flatMap(({ id }) => id ?? []));
+  const preferredIds = records.flatMap((record) =>
+    record.attachments.flatMap(({ id }) => id ?? []),
+  );
   const rows = await database.query<{ id: string }>(
     'SELECT id FROM attachments WHERE id IN (SELECT value FROM json_each(?))',
     [JSON.stringify(preferredIds)],
@@ -101,7 +103,10 @@ export function runImport(
       const staging = { context, monitor, sourceFiles, stagedPaths, unreadablePaths };
       return stageRecords(staging, preview.records, moodMapping);
     });
-    const { absent, deleted } = await mergeRecords(context, monitor, records, ['absent', 'deleted']);
+    const { absent, deleted } = await mergeRecords(context, monitor, records, [
+      'absent',
+      'deleted',
+    ]);
     return { ...countContent([...absent, ...deleted]), unreadablePaths };
   });
 }

@@ -59,7 +59,11 @@ async function openSource(reader: FileReader, path: string): Promise<Source> {
     throw new ImportError({ code: 'unknownFormat', path });
   }
   const copyTo = (sink: ByteSink): Promise<void> => copyRange(reader, 0, size, sink);
-  return { isZip: false, size, files: [{ path, size, modifiedAt: null, isDocument: true, copyTo }] };
+  return {
+    isZip: false,
+    size,
+    files: [{ path, size, modifiedAt: null, isDocument: true, copyTo }],
+  };
 }
 
 /** Opens the chosen file for the duration of `work`. Rejects with `ImportError` or `ZipError`. */

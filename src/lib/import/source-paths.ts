@@ -16,7 +16,11 @@ export function removeExtension(path: string): string {
 
 /** Files that an archiver or an editor adds: `__MACOSX`, `.DS_Store`, `.obsidian`, `Thumbs.db`. */
 export function isSystemFile(path: string): boolean {
-  return /(?:^|\/)(?:__MACOSX\/|\.[^./]|(?:Thumbs\.db|desktop\.ini)$)/i.test(path);
+  const isInHiddenDirectory = /(?:^|\/)(?:__MACOSX|\.[^./][^/]*)\//.test(path);
+  // Other names with a leading dot can be notes, such as `.NET tips.md`.
+  return (
+    isInHiddenDirectory || /^(?:\._.*|\.\w+|Thumbs\.db|desktop\.ini)$/i.test(getFileName(path))
+  );
 }
 
 function resolvePath(documentPath: string, relativePath: string): string {

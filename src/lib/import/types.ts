@@ -30,8 +30,8 @@ export interface ImportEntry extends Omit<RecordContent, 'checklistItems' | 'att
   id?: string;
   /** The same for this entry in every export from its app, in any time zone. */
   sourceKey: string;
-  /** Set if the source guarantees it, so that an entry with the same key is a copy of this one. */
-  isSourceKeyUnique?: boolean;
+  /** Set if `sourceKey` is an id that the source assigned. */
+  hasSourceId?: boolean;
   /** Identifies the entry to the user: a file name or a line. */
   sourceName: string;
   createdAt: string;

@@ -46,8 +46,14 @@ export function findCsvHeader(
 
 /** Returns the rows below `header` that are not blank, with trimmed cells. */
 export function readCsvRows(document: SourceDocument, header: CsvHeader): CsvRow[] {
-  const text = document.text.split(/\r\n?|\n/).slice(header.lineNumber).join('\n');
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter, newline: '\n' });
+  const text = document.text
+    .split(/\r\n?|\n/)
+    .slice(header.lineNumber)
+    .join('\n');
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter: header.delimiter,
+    newline: '\n',
+  });
   let nextLineNumber = header.lineNumber + 1;
   const rows = data.map((cells) => {
     const lineNumber = nextLineNumber;

@@ -124,7 +124,7 @@ export function* parseDayOne(entries: unknown[], document: SourceDocument): Pars
     yield createEntry({
       ...convertText(entry.text ?? ''),
       sourceKey: `dayOne/${uuid || `${creationDate}/${entry.text}`}`,
-      isSourceKeyUnique: Boolean(uuid),
+      hasSourceId: Boolean(uuid),
       sourceName,
       // Day One shows an entry at the local time of where it was written.
       eventAt: timeZone ? keepWallClock(creationDate, timeZone) : creationDate,

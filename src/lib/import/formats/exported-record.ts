@@ -17,7 +17,11 @@ const fieldsSchema = z.object({
         file: z.string(),
         id: idSchema,
         kind: z.enum(['photo', 'audio']),
-        mime_type: z.string().regex(/^[\w.+-]+\/[\w.+;=, -]+$/).optional().catch(undefined),
+        mime_type: z
+          .string()
+          .regex(/^[\w.+-]+\/[\w.+;=, -]+$/)
+          .optional()
+          .catch(undefined),
         duration_seconds: z.coerce.number().nonnegative().optional(),
         created: timestampSchema,
       }),
@@ -25,7 +29,10 @@ const fieldsSchema = z.object({
     .default([]),
 });
 
-type ExportedContent = Pick<ImportEntry, 'id' | 'title' | 'body' | 'checklistItems' | 'attachments'>;
+type ExportedContent = Pick<
+  ImportEntry,
+  'id' | 'title' | 'body' | 'checklistItems' | 'attachments'
+>;
 
 /**
  * A body may hold carriage returns of its own, which stay. If the front matter has them too, an
@@ -52,14 +59,18 @@ export function readExportedContent(
   });
   if (fields === undefined) return null;
 
-  const lines = getExactContent(file, document.text).replace(/^\n|\n$/g, '').split('\n');
+  const lines = getExactContent(file, document.text)
+    .replace(/^\n|\n$/g, '')
+    .split('\n');
   const hasPreamble = fields.checklistIds.length + fields.attachments.length > 0;
   const markerIndex = hasPreamble ? lines.indexOf(BODY_MARKER) : -1;
   const checklistItems: EntryChecklistItem[] = [];
   const addedLines: string[] = [];
   for (const line of lines.slice(0, Math.max(markerIndex, 0))) {
     const item = parseChecklistLine(line);
-    const isAttachmentLink = fields.attachments.some(({ file: path }) => line.endsWith(`](${path})`));
+    const isAttachmentLink = fields.attachments.some(({ file: path }) =>
+      line.endsWith(`](${path})`),
+    );
     if (item) checklistItems.push({ ...item, id: fields.checklistIds[checklistItems.length] });
     else if (!isAttachmentLink && line.trim() !== '') addedLines.push(line);
   }

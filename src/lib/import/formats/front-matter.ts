@@ -1,11 +1,12 @@
-import { parseDocument } from 'yaml';
+import { isMap, parseDocument } from 'yaml';
 
 // The YAML parser runs in one piece on the UI thread. A longer block is treated as text.
 const MAX_FRONT_MATTER_LENGTH = 2_000_000;
 const FRONT_MATTER = /^\s*---[ \t]*\n((?:[^\n]*\n)*?)(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 const FIELD_START = /^(?=[^\s#:-][^:\n]*:)/m;
 // YAML would drop the rest of `title: Day #3` or `tags: #walk` as a comment.
-const VALUE_WITH_HASH = /(?<![^\n])((?:title|tags?): +(?=[^\s"'[{|>])| *- +(?=#))([^#\n]*#[^\n]*)/gi;
+const VALUE_WITH_HASH =
+  /(?<![^\n])((?:title|tags?): +(?=[^\s"'[{|>])| *- +(?=#))([^#\n]*#[^\n]*)/gi;
 
 export interface FrontMatterField {
   /** As written. */
@@ -21,12 +22,15 @@ export interface MarkdownFile {
 }
 
 /** Returns null unless `source` is a valid YAML mapping. */
-function parseMapping(source: string): Map<unknown, unknown> | null {
-  const document = parseDocument(source, { schema: 'failsafe', uniqueKeys: false, logLevel: 'error' });
-  if (document.errors.length > 0) return null;
+function parseMapping(source: string): [key: string, value: unknown][] | null {
+  const document = parseDocument(source, {
+    schema: 'failsafe',
+    uniqueKeys: false,
+    logLevel: 'error',
+  });
+  if (document.errors.length > 0 || !isMap(document.contents)) return null;
   try {
-    const value: unknown = document.toJS({ mapAsMap: true });
-    return value instanceof Map ? value : null;
+    return Object.entries(document.toJS());
   } catch (error) {
     // An alias without an anchor, as in `title: *draft*`.
     if (error instanceof ReferenceError) return null;
@@ -44,7 +48,8 @@ function repairField(source: string): string {
 /** `text` has LF line endings. Lines of the front matter that are not YAML stay in `content`. */
 export function splitFrontMatter(text: string): MarkdownFile {
   const fields = new Map<string, FrontMatterField>();
-  const [block, writtenSource = ''] = FRONT_MATTER.exec(text.slice(0, MAX_FRONT_MATTER_LENGTH)) ?? [];
+  const [block, writtenSource = ''] =
+    FRONT_MATTER.exec(text.slice(0, MAX_FRONT_MATTER_LENGTH)) ?? [];
   if (block === undefined) return { fields, content: text };
 
   const source = writtenSource.replace(
@@ -58,8 +63,7 @@ export function splitFrontMatter(text: string): MarkdownFile {
     const mapping =
       wholeMapping ?? parseMapping(fieldSource) ?? parseMapping(repairField(fieldSource));
     if (mapping === null) unreadText += fieldSource;
-    for (const [yamlKey, value] of mapping ?? []) {
-      const key = String(yamlKey);
+    for (const [key, value] of mapping ?? []) {
       fields.set(key.toLowerCase().replace(/[\s_-]/g, ''), { key, value });
     }
   }

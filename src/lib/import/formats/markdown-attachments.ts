@@ -5,7 +5,7 @@ import { markdownParser } from '@/lib/markdown/parser';
 
 // `![text](path "title")`, where the path may be in angle brackets or contain one pair of brackets.
 const INLINE_LINK =
-  /!?\[([^[\]\n]*)\]\(\s*(?:<([^<>\n]+)>|((?:[^()"\n]|\([^()\n]*\))+))(?:"[^"\n]*"\s*)?\)/g;
+  /!?\[([^[\]\n]*)\]\((?: *<([^<>\n]+)> *|((?:[^()"\n]|\([^()\n]*\))+))(?:"[^"\n]*"\s*)?\)/g;
 const WIKI_EMBED = /!\[\[([^[\]|\n]+)(?:\|[^[\]\n]*)?\]\]/g;
 const HTML_IMAGE = /<img\s[^<>]*?src=["']([^"'<>]+)["'][^<>]*>/gi;
 const ABSOLUTE_URL = /^(?:[a-z][a-z0-9+.-]*:|\/\/|www\.)/i;

@@ -2,7 +2,10 @@
 const CODE = /^ {0,3}(`{3,}|~{3,})[^`\n]*$[^]*?(?:^ {0,3}\1|(?![^]))|`[^`\n]+`/gm;
 
 /** Applies `replaceText` to the Markdown between code blocks and code spans. */
-export function replaceOutsideCode(markdown: string, replaceText: (text: string) => string): string {
+export function replaceOutsideCode(
+  markdown: string,
+  replaceText: (text: string) => string,
+): string {
   let result = '';
   let textStart = 0;
   for (const match of markdown.matchAll(CODE)) {
