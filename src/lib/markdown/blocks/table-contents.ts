@@ -1,5 +1,6 @@
-import type { Token } from 'markdown-it';
+import MarkdownIt, { type Token } from 'markdown-it';
 
+import { getImageAltText, getTokenUrl } from '../parser';
 import { getTokenWeight, removeRepeatedEmphasis } from './inline-tokens';
 import { groupByLength, MAX_BLOCK_LENGTH } from './split-text';
 import type { BlockContent, TableCell, TableRow } from './types';
@@ -19,7 +20,7 @@ export function readTableRows(tokens: Token[]): TableRow[] {
     if (token.type === 'tr_open') rows.push({ cells: [], isHeader: rows.length === 0 });
     if (token.type !== 'inline') return;
     rows.at(-1)?.cells.push({
-      tokens: removeRepeatedEmphasis(token.children ?? []),
+      tokens: removeRepeatedEmphasis(token.children ?? []).flatMap(replaceImageWithLink),
       alignment: ALIGNMENTS[String(tokens[index - 1]?.attrGet('style'))] ?? 'left',
     });
   });
@@ -38,6 +39,16 @@ export function splitTable(rows: TableRow[]): BlockContent[] {
     isFirst: index === 0,
     isLast: index === groups.length - 1,
   }));
+}
+
+/** A cell is too narrow for an image. */
+function replaceImageWithLink(token: Token): Token | Token[] {
+  if (token.type !== 'image') return token;
+  const openToken = new MarkdownIt.Token('link_open', 'a', 1);
+  openToken.attrSet('href', getTokenUrl(token));
+  const textToken = new MarkdownIt.Token('text', '', 0);
+  textToken.content = getImageAltText(token) || getTokenUrl(token);
+  return [openToken, textToken, new MarkdownIt.Token('link_close', 'a', -1)];
 }
 
 function getRowWeight(row: TableRow): number {
