@@ -59,7 +59,7 @@ export function App({ services }: AppProps): ReactElement {
           {startup?.status === 'ready' && (
             <AppContextProvider value={startup.context}>
               <StoreProvider store={startup.store}>
-                <RunningApp />
+                <RunningApp appLock={startup.appLock} />
               </StoreProvider>
             </AppContextProvider>
           )}

@@ -116,6 +116,7 @@ export const textVariants = {
     textTransform: 'uppercase',
   },
   handwriting: { fontFamily: fontFamilies.handwriting, fontSize: 22, lineHeight: 26 },
+  handwritingLarge: { fontFamily: fontFamilies.handwriting, fontSize: 30, lineHeight: 36 },
 } satisfies Record<string, TextVariantStyle>;
 
 export type TextVariant = keyof typeof textVariants;

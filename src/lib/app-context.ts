@@ -5,7 +5,7 @@ import { createEmitter, type Emitter } from './emitter';
 
 /** `time` is a change that writes nothing: a resume, midnight, or a capsule's release. */
 export type DataChange =
-  { cause: 'write' | 'settings' | 'time' } | { cause: 'delete'; recordIds: string[] };
+  { cause: 'write' | 'draft' | 'settings' | 'time' } | { cause: 'delete'; recordIds: string[] };
 
 /** The first parameter of every `lib/` function that reads or writes data. */
 export interface AppContext {

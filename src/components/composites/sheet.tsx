@@ -3,6 +3,7 @@ import { Keyboard, Modal, Platform } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { AppLockGate } from '@/components/containers/app-lock-gate';
 import { timings } from '@/components/motion';
 
 import { SheetPanel, type SheetPanelProps } from './sheet-panel';
@@ -56,7 +57,9 @@ export function Sheet({ isVisible, onHidden, ...panelProps }: SheetProps): React
       onRequestClose={panelProps.onClose}
       onDismiss={isDismissalReported ? onHidden : undefined}
     >
-      <SheetPanel {...panelProps} openFraction={openFraction} />
+      <AppLockGate>
+        <SheetPanel {...panelProps} openFraction={openFraction} />
+      </AppLockGate>
     </Modal>
   );
 }

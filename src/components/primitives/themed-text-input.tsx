@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import type { TextVariant } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
-interface ThemedTextInputProps extends TextInputProps {
+export interface ThemedTextInputProps extends TextInputProps {
   'aria-label': string;
   variant?: TextVariant;
   ref?: Ref<TextInput>;

@@ -4,14 +4,23 @@ import { commitRecordChange } from './commit-record-change';
 import { removeDraftRow } from './drafts';
 import { eraseRecord } from './write-records';
 
+interface DeleteOptions {
+  /** PC Link sets this: the draft may be text that someone is typing on the phone. */
+  shouldKeepDraft?: boolean;
+}
+
 /** Erases a record, sealed or not, with its draft and files. Deleting it again does nothing. */
-export function deleteRecord(context: AppContext, recordId: string): Promise<void> {
+export function deleteRecord(
+  context: AppContext,
+  recordId: string,
+  { shouldKeepDraft = false }: DeleteOptions = {},
+): Promise<void> {
   return commitRecordChange(context, async (transaction) => ({
     result: undefined,
     deletedRecordIds: [recordId],
     previousFilePaths: [
       ...(await eraseRecord(transaction, recordId)),
-      ...(await removeDraftRow(transaction, recordId)),
+      ...(shouldKeepDraft ? [] : await removeDraftRow(transaction, recordId)),
     ],
   }));
 }

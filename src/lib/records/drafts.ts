@@ -49,5 +49,6 @@ export async function removeDraftRow(executor: SqlExecutor, recordId: string): P
 /** Erases the draft, and those of its files that no saved record has. */
 export async function discardDraft(context: AppContext, recordId: string): Promise<void> {
   await removeUnreferencedFiles(context, await removeDraftRow(context.database, recordId));
+  context.changes.emit({ cause: 'draft' });
   await context.database.truncateLog();
 }

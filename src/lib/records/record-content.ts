@@ -37,6 +37,18 @@ export function pickContent(record: RecordContent): RecordContent {
   };
 }
 
+/** Moves the start to `eventAt`. An end time moves with it, so the duration stays. */
+export function moveEventTime(
+  content: Pick<RecordContent, 'eventAt' | 'endAt'>,
+  eventAt: number,
+): Pick<RecordContent, 'eventAt' | 'endAt'> {
+  const shiftMs = eventAt - toTimestamp(content.eventAt);
+  return {
+    eventAt: toIsoString(eventAt),
+    endAt: content.endAt && toIsoString(toTimestamp(content.endAt) + shiftMs),
+  };
+}
+
 // iOS ends bound text at a NUL, and a lone surrogate has no UTF-8 form.
 const UNSTORABLE_CHARACTER = /[\0\uD800-\uDFFF]/gu;
 

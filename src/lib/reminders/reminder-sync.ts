@@ -1,0 +1,49 @@
+import type { AppContext } from '@/lib/app-context';
+import { logError } from '@/lib/log-error';
+import { getSettings } from '@/lib/settings/settings';
+import { createTaskQueue } from '@/lib/task-queue';
+
+import { reconcileReminders } from './reconcile-reminders';
+
+export interface ReminderSync {
+  /** Resolves when the work for all changes so far is done. */
+  waitUntilIdle(): Promise<void>;
+  stop(): void;
+}
+
+/** Reconciles reminders now and after every change event, one run at a time. */
+export function startReminderSync(context: AppContext): ReminderSync {
+  const { notifier } = context.services;
+  const enqueue = createTaskQueue();
+  let isRunQueued = false;
+  // Null at launch: a request that the system lists does not prove that its alarm exists.
+  let appliedConditions: string | null = null;
+
+  async function reconcile(): Promise<void> {
+    isRunQueued = false;
+    const { isAppLockEnabled } = await getSettings(context);
+    const conditions = JSON.stringify([isAppLockEnabled, await notifier.permissionStatus()]);
+    const shouldRescheduleAll = conditions !== appliedConditions;
+    await reconcileReminders(context, { isAppLockEnabled, shouldRescheduleAll });
+    appliedConditions = conditions;
+  }
+
+  function enqueueLogged(task: () => Promise<void>): void {
+    enqueue(task).catch((error: unknown) => logError('reminder reconciliation', error));
+  }
+
+  function queueRun(): void {
+    if (!isRunQueued) enqueueLogged(reconcile);
+    isRunQueued = true;
+  }
+
+  queueRun();
+  const stop = context.changes.addListener((change) => {
+    // A notification that was already delivered still shows the deleted record's title.
+    if (change.cause === 'delete') {
+      change.recordIds.forEach((recordId) => enqueueLogged(() => notifier.cancel(recordId)));
+    }
+    queueRun();
+  });
+  return { stop, waitUntilIdle: () => enqueue(() => Promise.resolve()) };
+}

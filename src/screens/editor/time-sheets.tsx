@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+
+import { DateTimeSheet } from '@/components/containers/date-time-sheet';
+import { getEventShortcuts, getReleaseShortcuts } from '@/lib/dates/time-shortcuts';
+import { toIsoString, toTimestamp } from '@/lib/dates/timestamps';
+import { moveEventTime } from '@/lib/records/record-content';
+import type { RecordContent } from '@/lib/records/types';
+
+import { ReminderSheet } from './reminder-sheet';
+
+const HOUR_MS = 3_600_000;
+const DURATION_SHORTCUTS = [
+  { label: 'After 30 min', durationMs: HOUR_MS / 2 },
+  { label: 'After 1 hour', durationMs: HOUR_MS },
+  { label: 'After 2 hours', durationMs: 2 * HOUR_MS },
+];
+
+export type TimeField = 'eventAt' | 'endAt' | 'releaseAt' | 'reminderOffsetMin';
+
+interface TimeSheetsProps {
+  openField: TimeField | null;
+  /** When the sheet opened. Its shortcuts count from then. */
+  now: number;
+  content: RecordContent;
+  /** Closes the sheet. `fields` is empty if the user dismissed it. */
+  onClose(fields: Partial<RecordContent>): void;
+}
+
+export function TimeSheets({ openField, now, content, onClose }: TimeSheetsProps): ReactElement {
+  const eventAt = toTimestamp(content.eventAt);
+  const dismiss = (): void => onClose({});
+  return (
+    <>
+      <DateTimeSheet
+        isVisible={openField === 'eventAt'}
+        title={content.type === 'schedule' ? 'Starts' : 'Date and time'}
+        value={eventAt}
+        shortcuts={getEventShortcuts(now)}
+        onConfirm={(value) => onClose(moveEventTime(content, value))}
+        onClose={dismiss}
+      />
+      <DateTimeSheet
+        isVisible={openField === 'endAt'}
+        title="Ends"
+        value={toTimestamp(content.endAt) ?? eventAt + HOUR_MS}
+        shortcuts={DURATION_SHORTCUTS.map(({ label, durationMs }) => ({
+          label,
+          value: eventAt + durationMs,
+        }))}
+        onConfirm={(value) => onClose({ endAt: toIsoString(value) })}
+        clearLabel="No end time"
+        onClear={() => onClose({ endAt: null })}
+        onClose={dismiss}
+      />
+      <DateTimeSheet
+        isVisible={openField === 'releaseAt'}
+        title="Opens"
+        value={toTimestamp(content.releaseAt) ?? now}
+        shortcuts={getReleaseShortcuts(now)}
+        onConfirm={(value) => onClose({ releaseAt: toIsoString(value) })}
+        onClose={dismiss}
+      />
+      <ReminderSheet
+        isVisible={openField === 'reminderOffsetMin'}
+        content={content}
+        now={now}
+        onSelect={(reminderOffsetMin) => onClose({ reminderOffsetMin })}
+        onClose={dismiss}
+      />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AxisHeader } from '@/components/composites/axis-row';
+import { NEW_RECORD_BUTTON_CLEARANCE } from '@/components/containers/new-record-button';
+import { RecordCard } from '@/components/containers/record-card';
+import { useDateFormatter } from '@/hooks/use-dates';
+import type { DayKey } from '@/lib/dates/local-days';
+import { isFilterEmpty } from '@/lib/timeline/timeline-filter';
+import type { TimelineRow } from '@/lib/timeline/timeline-rows';
+
+import { TimelineNotices } from './timeline-notices';
+import { UpcomingRow } from './upcoming-row';
+import type { Timeline } from './use-timeline';
+
+function DayHeader({ day }: { day: DayKey }): ReactElement {
+  const formatter = useDateFormatter();
+  const relativeName = formatter.getRelativeDayName(day);
+  return relativeName === null ? (
+    <AxisHeader title={formatter.formatDay(day)} />
+  ) : (
+    <AxisHeader title={relativeName} detail={formatter.formatDay(day)} />
+  );
+}
+
+function renderRow({ item }: { item: TimelineRow }): ReactElement {
+  return item.kind === 'day' ? <DayHeader day={item.day} /> : <RecordCard card={item.card} />;
+}
+
+interface TimelineListProps {
+  timeline: Timeline;
+}
+
+export function TimelineList({ timeline }: TimelineListProps): ReactElement {
+  const { rows, loadedFilter, collapsibleCount, isUpcomingExpanded } = timeline;
+  const list = useRef<FlashListRef<TimelineRow>>(null);
+  useScrollToTop(list);
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [loadedFilter]);
+
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      onEndReached={timeline.loadNextPage}
+      onEndReachedThreshold={1}
+      // Holding the first row in position would leave a new record above the screen's top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <>
+          {isFilterEmpty(loadedFilter) && <TimelineNotices />}
+          {collapsibleCount > 0 && (
+            <UpcomingRow
+              recordCount={collapsibleCount}
+              isExpanded={isUpcomingExpanded}
+              onPress={timeline.toggleUpcoming}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: NEW_RECORD_BUTTON_CLEARANCE },
+});
