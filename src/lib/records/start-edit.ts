@@ -1,9 +1,9 @@
-import dayjs from 'dayjs';
-
 import type { AppContext } from '@/lib/app-context';
 import { copyAttachments } from '@/lib/attachments/copy-attachments';
 import { createId } from '@/lib/create-id';
 import type { DayKey } from '@/lib/dates/local-days';
+import { getTimeOfDay, getTimeOnDay } from '@/lib/dates/time-of-day';
+import { toIsoString } from '@/lib/dates/timestamps';
 
 import { listDrafts } from './drafts';
 import { getRecord, requireOpenRecord } from './read-records';
@@ -21,9 +21,9 @@ export interface EditStart {
 /** With `day`, the record starts on that day at the current time of day. */
 export function startNewRecord(context: AppContext, type: RecordType, day?: DayKey): EditStart {
   const { clock, crypto } = context.services;
-  const now = dayjs(clock.now());
-  const content = createDefaultContent(type, now.valueOf());
-  if (day) content.eventAt = dayjs(`${day}T${now.format('HH:mm:ss.SSS')}`).toISOString();
+  const now = clock.now();
+  const content = createDefaultContent(type, now);
+  if (day) content.eventAt = toIsoString(getTimeOnDay(day, getTimeOfDay(now)));
   if (type === 'todo') content.checklistItems = [{ id: createId(crypto), text: '', done: false }];
   const edit = { recordId: createId(crypto), baseUpdatedAt: null, content };
   return { edit, storedContent: null, hasUnsavedContent: false };

@@ -11,6 +11,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 import { AppLockRow } from './app-lock-row';
 import { AppearancePanel } from './appearance-panel';
+import { BackupRow } from './backup-row';
 import { NotificationRows } from './notification-rows';
 
 export function SettingsScreen(): ReactElement {
@@ -34,11 +35,7 @@ export function SettingsScreen(): ReactElement {
 
         <SectionLabel text="Your records" />
         <Surface>
-          <ListRow
-            icon="shield-checkmark-outline"
-            label="Backup"
-            onPress={() => navigation.navigate('Backup')}
-          />
+          <BackupRow />
           <ListRow icon="refresh" label="Restore" onPress={() => navigation.navigate('Restore')} />
           <ListRow
             icon="download-outline"

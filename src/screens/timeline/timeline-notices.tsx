@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 import { ReminderPermissionBanner } from '@/components/containers/reminder-permission-banner';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 
+import { BackupReminder } from './backup-reminder';
 import { DraftNotices } from './draft-notices';
+import { OnThisDayRow } from './on-this-day-row';
 
 /** The notices above the unfiltered timeline. Each renders nothing unless it applies. */
 export function TimelineNotices(): ReactElement {
@@ -18,6 +20,8 @@ export function TimelineNotices(): ReactElement {
           style={styles.notice}
         />
       )}
+      <BackupReminder />
+      <OnThisDayRow />
     </>
   );
 }
