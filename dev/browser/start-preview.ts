@@ -11,7 +11,7 @@ import { applyPhoneSettings, restorePhone, storePhone, type PhoneSettings } from
 import { showHomeScreen, showNotificationBanners } from './phone-shell';
 
 /** `window.preview`: how tests and the browser's console control the phone. */
-export interface Preview {
+interface Preview {
   services: BrowserServices;
   configure(settings: PhoneSettings): void;
   /** Writes to the database directly, so call it while the app is closed. */

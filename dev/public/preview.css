@@ -11,6 +11,12 @@ body,
   display: flex;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+  resize: none;
+}
+
 .backdrop,
 .notifications button {
   color: #e9edf3;
