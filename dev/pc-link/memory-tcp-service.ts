@@ -1,3 +1,4 @@
+import { createEmitter } from '@/lib/emitter';
 import {
   AddressInUseError,
   type TcpConnection,
@@ -5,8 +6,6 @@ import {
   type TcpListenOptions,
   type TcpService,
 } from '@/services/tcp';
-
-import { ListenerSet } from '../listener-set';
 
 const FIRST_FREE_PORT = 50_000;
 
@@ -16,21 +15,21 @@ export class MemoryConnection implements TcpConnection {
   isClosed = false;
   /** While true, a write stays pending, as it does when the client stops reading. */
   isStalled = false;
-  private readonly dataListeners = new ListenerSet<Uint8Array>();
-  private readonly closeListeners = new ListenerSet();
-  private readonly writeListeners = new ListenerSet();
+  private readonly dataEvents = createEmitter<Uint8Array>();
+  private readonly closeEvents = createEmitter<void>();
+  private readonly writeEvents = createEmitter<void>();
 
   constructor(readonly remoteAddress: string) {}
 
   sendToServer(bytes: Uint8Array): void {
-    this.dataListeners.emit(bytes);
+    this.dataEvents.emit(bytes);
   }
 
   /** Resolves once the server has written something or closed the connection. */
   async waitForOutput(): Promise<void> {
     if (this.isClosed || this.writtenChunks.length > 0) return;
     await new Promise<void>((resolve) => {
-      this.writeListeners.add(resolve);
+      this.writeEvents.addListener(resolve);
       this.onClose(resolve);
     });
   }
@@ -40,19 +39,19 @@ export class MemoryConnection implements TcpConnection {
   }
 
   onData(listener: (bytes: Uint8Array) => void): void {
-    this.dataListeners.add((bytes) => {
+    this.dataEvents.addListener((bytes) => {
       if (!this.isClosed) listener(bytes);
     });
   }
 
   onClose(listener: () => void): void {
-    this.closeListeners.add(listener);
+    this.closeEvents.addListener(listener);
   }
 
   async write(bytes: Uint8Array): Promise<void> {
     if (this.isClosed) return;
     this.writtenChunks.push(bytes);
-    this.writeListeners.emit();
+    this.writeEvents.emit();
     if (this.isStalled) await this.waitForClose();
   }
 
@@ -63,7 +62,7 @@ export class MemoryConnection implements TcpConnection {
   destroy(): void {
     if (this.isClosed) return;
     this.isClosed = true;
-    this.closeListeners.emit();
+    this.closeEvents.emit();
   }
 }
 

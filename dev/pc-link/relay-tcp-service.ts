@@ -1,5 +1,6 @@
 import { Buffer } from 'buffer';
 
+import { createEmitter } from '@/lib/emitter';
 import {
   AddressInUseError,
   type TcpConnection,
@@ -8,13 +9,12 @@ import {
   type TcpService,
 } from '@/services/tcp';
 
-import { ListenerSet } from '../listener-set';
 import type { RelayMessage, TabMessage } from './relay-messages';
 
 class RelayConnection implements TcpConnection {
   private state: 'open' | 'ending' | 'closed' = 'open';
-  private readonly dataListeners = new ListenerSet<Uint8Array>();
-  private readonly closeListeners = new ListenerSet();
+  private readonly dataEvents = createEmitter<Uint8Array>();
+  private readonly closeEvents = createEmitter<void>();
 
   constructor(
     private readonly connectionId: number,
@@ -23,17 +23,17 @@ class RelayConnection implements TcpConnection {
   ) {}
 
   receiveData(data: string): void {
-    this.dataListeners.emit(new Uint8Array(Buffer.from(data, 'base64')));
+    this.dataEvents.emit(new Uint8Array(Buffer.from(data, 'base64')));
   }
 
   onData(listener: (bytes: Uint8Array) => void): void {
-    this.dataListeners.add((bytes) => {
+    this.dataEvents.addListener((bytes) => {
       if (this.state !== 'closed') listener(bytes);
     });
   }
 
   onClose(listener: () => void): void {
-    this.closeListeners.add(listener);
+    this.closeEvents.addListener(listener);
   }
 
   async write(bytes: Uint8Array): Promise<void> {
@@ -52,7 +52,7 @@ class RelayConnection implements TcpConnection {
     if (this.state === 'closed') return;
     this.state = 'closed';
     this.sendMessage({ type: 'close', connectionId: this.connectionId });
-    this.closeListeners.emit();
+    this.closeEvents.emit();
   }
 }
 

@@ -1,4 +1,4 @@
-// npm run dev:pc-link [-- --port 8420]
+// npm run dev:pc-link [-- --port 8420 --record-count 1000]
 import { parseArgs } from 'node:util';
 
 import { openAppContext } from '@/lib/app-context';
@@ -7,12 +7,17 @@ import { getSettings } from '@/lib/settings/settings';
 import { FakeClock } from '../fake-clock';
 import { createNodeServices } from '../node/create-node-services';
 import { createTemporaryDirectory } from '../node/create-test-services';
+import { generateRecords } from '../sample-data/generate-records';
+import { seedRecords } from '../sample-data/seed-records';
 import { startNodePcLink } from './start-node-pc-link';
 
 async function servePcLink(): Promise<void> {
-  const { values } = parseArgs({ options: { port: { type: 'string' } } });
+  const { values } = parseArgs({
+    options: { port: { type: 'string' }, 'record-count': { type: 'string', default: '0' } },
+  });
   const services = createNodeServices(createTemporaryDirectory(), new FakeClock(Date.now(), true));
   const context = await openAppContext(services);
+  await seedRecords(context, generateRecords(Number(values['record-count']), services.clock.now()));
   const { pcPort } = await getSettings(context);
   const { url, pin, controller } = await startNodePcLink(context, Number(values.port ?? pcPort));
 

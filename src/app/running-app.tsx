@@ -9,6 +9,7 @@ import { logError } from '@/lib/log-error';
 import { watchTimeChanges } from '@/lib/records/time-changes';
 import { startReminderSync } from '@/lib/reminders/reminder-sync';
 import { useAppContext } from '@/store/app-context-provider';
+import { PcLinkProvider } from '@/store/pc-link-provider';
 import { useAppSelector } from '@/store/store';
 
 import { ErrorBoundary } from './error-boundary';
@@ -37,7 +38,9 @@ export function RunningApp({ appLock }: RunningAppProps): ReactElement {
       <AppLockContext value={appLock}>
         <AppLockGate>
           <ErrorBoundary>
-            <RootNavigator />
+            <PcLinkProvider>
+              <RootNavigator />
+            </PcLinkProvider>
           </ErrorBoundary>
         </AppLockGate>
       </AppLockContext>

@@ -8,6 +8,8 @@ import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTheme } from '@/hooks/use-theme';
 
+import { PcLinkIndicator } from './pc-link-indicator';
+
 interface ScreenProps {
   /** A tab has a large title. A pushed screen has a `back` or `close` button. */
   kind: 'tab' | 'back' | 'close';
@@ -46,6 +48,7 @@ export function Screen({ kind, title, actions, children }: ScreenProps): ReactEl
             title
           )}
         </View>
+        <PcLinkIndicator />
         {actions}
       </View>
       {children}

@@ -10,7 +10,7 @@ const PRIVATE_ADDRESS_PATTERN =
   /^(10|127|192\.168|172\.(1[6-9]|2\d|3[01])|100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7]))\./;
 
 // The system reports no change when the hotspot is switched on or off.
-export const NETWORK_POLL_INTERVAL_MS = 3000;
+const NETWORK_POLL_INTERVAL_MS = 3000;
 
 /** Returns the interfaces that PC Link may bind. Tethering is first: the user turned it on for a PC. */
 export async function listLocalInterfaces(network: NetworkService): Promise<NetworkInterface[]> {

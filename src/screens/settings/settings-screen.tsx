@@ -13,6 +13,7 @@ import { AppLockRow } from './app-lock-row';
 import { AppearancePanel } from './appearance-panel';
 import { BackupRow } from './backup-row';
 import { NotificationRows } from './notification-rows';
+import { PcLinkRow } from './pc-link-row';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -26,11 +27,7 @@ export function SettingsScreen(): ReactElement {
         <Surface>
           <NotificationRows />
           <AppLockRow />
-          <ListRow
-            icon="desktop-outline"
-            label="PC Link"
-            onPress={() => navigation.navigate('PcLink')}
-          />
+          <PcLinkRow />
         </Surface>
 
         <SectionLabel text="Your records" />

@@ -132,7 +132,7 @@ async function updateRecord(server: ServerState, request: RouteRequest): Promise
 }
 
 async function removeRecord({ context }: ServerState, { id }: RouteRequest): Promise<HttpResponse> {
-  await deleteRecord(context, id);
+  await deleteRecord(context, id, { shouldKeepDraft: true });
   return createEmptyResponse();
 }
 

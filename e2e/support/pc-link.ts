@@ -1,0 +1,21 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import type { AppDriver } from './app-driver';
+
+export function getPcLinkSwitch(phonePage: Page): Locator {
+  return phonePage.getByRole('switch', { name: 'Edit from a PC' });
+}
+
+export async function openPcLinkScreen(app: AppDriver): Promise<void> {
+  await app.openTab('Settings');
+  await app.getButton('PC Link').click();
+}
+
+/** Starts from the PC Link screen, and returns what it then shows. */
+export async function turnOnPcLink(phonePage: Page): Promise<{ url: string; pin: string }> {
+  await getPcLinkSwitch(phonePage).click();
+  const pinGroup = phonePage.getByRole('group', { name: /^PIN/ });
+  await expect(pinGroup).toHaveText(/^\d{6}$/);
+  const address = await phonePage.getByText(/^127\.0\.0\.1:\d+$/).textContent();
+  return { url: `http://${address}`, pin: (await pinGroup.textContent())! };
+}
