@@ -35,5 +35,5 @@ export function BackupReminder(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: SCREEN_MARGIN, marginTop: spacing.md },
+  banner: { marginHorizontal: SCREEN_MARGIN, marginBottom: spacing.sm },
 });

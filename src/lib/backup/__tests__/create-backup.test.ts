@@ -9,7 +9,8 @@ import type { TestContext } from '../../../../dev/node/create-test-context';
 import { createBackup } from '../create-backup';
 import { describeBackupError } from '../error-messages';
 import { BACKUP_LIMITS } from '../limits';
-import { createBackupBytes, createPhone, decryptArchive, PASSWORD } from './test-helpers';
+import { decryptArchive, PASSWORD } from './reference-format';
+import { createBackupBytes, createPhone } from './test-helpers';
 
 async function unzipBackup(context: TestContext) {
   const entries = unzipSync(decryptArchive(await createBackupBytes(context)).zip);

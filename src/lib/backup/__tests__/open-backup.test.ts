@@ -9,13 +9,11 @@ import { BACKUP_LIMITS } from '../limits';
 import {
   ATTACHMENT_JSON,
   createArchive,
-  createBackupBytes,
-  createPhone,
   encryptArchive,
-  openBytes,
   PASSWORD,
   RECORD_JSON,
-} from './test-helpers';
+} from './reference-format';
+import { createBackupBytes, createPhone, openBytes } from './test-helpers';
 
 const WRONG_PASSWORD_MESSAGE = 'Wrong password or damaged file';
 const ROW_JSON = { id: 'row', recordId: 'record-1', text: 'Row', done: false, order: 0 };

@@ -10,19 +10,21 @@ import { createTestImage } from '../../../../dev/node/create-test-image';
 import { previewRestore } from '../preview-restore';
 import { restoreBackup } from '../restore-backup';
 import {
-  addRecords,
   ATTACHMENT_JSON,
   createArchive,
-  createBackupBytes,
-  createPhone,
   encryptArchive,
-  listOrphanFiles,
-  listTitles,
   NEW_TIME,
   OLD_TIME,
+  RECORD_JSON,
+} from './reference-format';
+import {
+  addRecords,
+  createBackupBytes,
+  createPhone,
+  listOrphanFiles,
+  listTitles,
   openBytes,
   readData,
-  RECORD_JSON,
   restoreBytes,
   type TestRecord,
 } from './test-helpers';

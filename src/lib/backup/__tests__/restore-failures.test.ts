@@ -5,14 +5,12 @@ import { restartTestContext, type TestContext } from '../../../../dev/node/creat
 import { createTestImage } from '../../../../dev/node/create-test-image';
 import { createTestServices } from '../../../../dev/node/create-test-services';
 import type { RestoreMode } from '../restore-backup';
+import { decryptArchive, encryptArchive, NEW_TIME } from './reference-format';
 import {
   addRecords,
   createBackupBytes,
   createPhone,
-  decryptArchive,
-  encryptArchive,
   listOrphanFiles,
-  NEW_TIME,
   readData,
   restoreBytes,
 } from './test-helpers';

@@ -1,0 +1,77 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { Locator, Page } from '@playwright/test';
+
+import { PASSWORD } from '@/lib/backup/__tests__/reference-format';
+
+import type { AppDriver } from './app-driver';
+
+/** Six records, one photo and one voice memo, under `PASSWORD`. */
+export const VERSION_1_BACKUP = readFileSync(
+  join(__dirname, '../../src/lib/backup/__tests__/fixtures/version-1.nhb'),
+);
+
+/** Stalling these statements holds a backup or a restore at its progress view. */
+export const SNAPSHOT_PAGE_SQL = String.raw`\(event_at, created_at, id\) > `;
+export const RECORD_INSERT_SQL = 'INSERT INTO records';
+
+export async function openFromSettings(app: AppDriver, row: 'Backup' | 'Restore'): Promise<void> {
+  await app.openTab('Settings');
+  await app.getButton(row).click();
+}
+
+export async function submitBackupForm(
+  app: AppDriver,
+  password = PASSWORD,
+  confirmation = password,
+): Promise<void> {
+  await app.getField('Password').fill(password);
+  await app.getField('Confirm password').fill(confirmation);
+  await app.getButton('Create backup').click();
+}
+
+/** Starts at the Backup form, and returns the file that reaches the share sheet. */
+export async function createBackupFile(app: AppDriver, page: Page): Promise<Buffer> {
+  const [download] = await Promise.all([page.waitForEvent('download'), submitBackupForm(app)]);
+  return readFileSync(await download.path());
+}
+
+export async function chooseBackupFile(
+  app: AppDriver,
+  page: Page,
+  bytes: Uint8Array,
+): Promise<void> {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    app.getButton('Choose file').click(),
+  ]);
+  const name = 'daystrand-2027-01-07.nhb';
+  await chooser.setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(bytes),
+  });
+}
+
+export async function submitRestorePassword(app: AppDriver, password = PASSWORD): Promise<void> {
+  await app.getField('Password').fill(password);
+  await app.getButton('Continue').click();
+}
+
+/** Goes from any tab to the preview of `bytes`. */
+export async function openPreview(app: AppDriver, page: Page, bytes: Uint8Array): Promise<void> {
+  await openFromSettings(app, 'Restore');
+  await chooseBackupFile(app, page, bytes);
+  await submitRestorePassword(app);
+  await app.getButton('Merge').waitFor();
+}
+
+export async function requestReplaceAll(app: AppDriver, page: Page): Promise<void> {
+  await page.getByRole('radio', { name: /^Replace all/ }).click();
+  await app.getButton('Replace all').click();
+}
+
+export function getSheetButton(page: Page, name: string): Locator {
+  return page.getByRole('dialog').getByRole('button', { name, exact: true });
+}
