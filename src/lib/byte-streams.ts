@@ -3,7 +3,7 @@ import type { FileReader, FileStore } from '@/services/files';
 /** Consumes a stream chunk by chunk. The producer waits for each call. */
 export type ByteSink = (bytes: Uint8Array) => Promise<void>;
 
-// A phone checksums and encrypts this much in about 10 ms, which bounds a pause of the UI.
+// Checksumming this much takes a few milliseconds without a JIT, so the UI gets its turns.
 const CHUNK_SIZE = 256 * 1024;
 
 /** Passes the bytes from `start` up to, but not including, `end` to `sink`. */

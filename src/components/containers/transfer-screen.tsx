@@ -74,7 +74,11 @@ export function TransferScreen({
             { paddingBottom: bottom + spacing.md, backgroundColor: colors.background },
           ]}
         >
-          {failure && !isFailureShownAtField && <FieldError message={failure.message} />}
+          {failure && !isFailureShownAtField && (
+            <View style={styles.failure}>
+              <FieldError message={failure.message} />
+            </View>
+          )}
           {progress ? (
             <Button
               label="Cancel"
@@ -109,5 +113,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: spacing.md,
   },
+  failure: { padding: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.md },
 });

@@ -1,10 +1,10 @@
-import CRC32 from 'crc-32';
 import { Inflate } from 'fflate';
 
 import { copyRange, type ByteSink } from '@/lib/byte-streams';
 import type { FileReader } from '@/services/files';
 
 import { assertRange, assertSignature, readView, type ZipEntry } from './central-directory';
+import { updateCrc } from './update-crc';
 import { METHOD_STORED, SIGNATURES, ZipError } from './zip-format';
 
 const METHOD_DEFLATED = 8;
@@ -68,7 +68,7 @@ export async function copyZipEntry(
     if (size > entry.size) {
       throw new ZipError('malformed', `entry ${entry.name} exceeds its stated size ${entry.size}`);
     }
-    crc = CRC32.buf(bytes, crc) >>> 0;
+    crc = updateCrc(crc, bytes);
     await sink(bytes);
   };
   const end = start + entry.compressedSize;

@@ -1,7 +1,6 @@
-import CRC32 from 'crc-32';
-
 import type { ByteSink } from '@/lib/byte-streams';
 
+import { updateCrc } from './update-crc';
 import {
   MAX_UINT16,
   MAX_UINT32,
@@ -147,7 +146,7 @@ export class ZipWriter {
 
   async addBytes(name: string, modifiedAt: number, bytes: Uint8Array): Promise<void> {
     const header = createEntryHeader(name, modifiedAt, FLAG_UTF8);
-    header.crc = CRC32.buf(bytes) >>> 0;
+    header.crc = updateCrc(0, bytes);
     header.size = bytes.length;
     this.centralHeaders.push(packCentralHeader(header, this.offset));
     await this.writeBytes(packLocalHeader(header));
@@ -168,7 +167,7 @@ export class ZipWriter {
       if (header.size >= MAX_UINT32) {
         throw new ZipError('entryTooLarge', `entry ${name} exceeds ${MAX_UINT32 - 1} bytes`);
       }
-      header.crc = CRC32.buf(bytes, header.crc) >>> 0;
+      header.crc = updateCrc(header.crc, bytes);
       await this.writeBytes(bytes);
     });
     await this.writeBytes(packDataDescriptor(header));

@@ -1,11 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Banner } from '@/components/composites/banner';
 import { Button } from '@/components/composites/button';
 import { ContentTiles } from '@/components/composites/count-tiles';
 import { PasswordField } from '@/components/composites/password-field';
 import { TransferScreen } from '@/components/containers/transfer-screen';
+import { SectionLabel } from '@/components/primitives/section-label';
 import { ThemedText } from '@/components/primitives/themed-text';
 import { spacing } from '@/constants/theme';
 import { useTransferTask } from '@/hooks/use-transfer-task';
@@ -53,11 +54,10 @@ export function BackupForm({ totals, onCreated }: BackupFormProps): ReactElement
       task={task}
       footer={<Button label="Create backup" onPress={submitForm} />}
     >
-      <ContentTiles counts={totals} />
-      <ThemedText variant="secondary" color="textSecondary" style={styles.caption}>
-        Everything goes into one encrypted file of about {formatBytes(totals.byteCount)}, sealed
-        capsules included.
-      </ThemedText>
+      <Banner
+        icon="key-outline"
+        message="Choose a password and keep it safe. It can’t be recovered, and nobody can open the backup without it."
+      />
       <PasswordField
         ref={passwordRef}
         label="Password"
@@ -93,16 +93,17 @@ export function BackupForm({ totals, onCreated }: BackupFormProps): ReactElement
         }}
         onSubmitEditing={submitForm}
       />
-      <Banner
-        icon="key-outline"
-        message="This password can’t be recovered. Without it nobody can open the backup, not even you."
-        style={styles.warning}
-      />
+      <View>
+        <SectionLabel text="In this backup" />
+        <ContentTiles counts={totals} />
+      </View>
+      <ThemedText variant="secondary" color="textSecondary" style={styles.caption}>
+        About {formatBytes(totals.byteCount)} in one encrypted file, sealed capsules included.
+      </ThemedText>
     </TransferScreen>
   );
 }
 
 const styles = StyleSheet.create({
   caption: { paddingHorizontal: spacing.xs },
-  warning: { marginTop: spacing.xs },
 });

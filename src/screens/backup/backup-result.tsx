@@ -54,7 +54,7 @@ export function BackupResult({ backup }: BackupResultProps): ReactElement {
         <TransferHeading
           icon="share-outline"
           title="Now save the file"
-          message="It only protects you once it’s stored outside Daystrand."
+          message="It protects your records only once it’s stored outside Daystrand."
         />
       )}
       {missingFileCount > 0 && (

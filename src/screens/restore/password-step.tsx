@@ -46,7 +46,7 @@ export function PasswordStep({ task, file, onSubmit, onDiscard }: PasswordStepPr
       />
       <PasswordField
         label="Password"
-        placeholder="Set with this backup"
+        placeholder="The backup’s password"
         autoFocus
         autoComplete="current-password"
         enterKeyHint="go"

@@ -79,7 +79,7 @@ export function PreviewStep({
       <ConfirmSheet
         isVisible={confirmation === 'open'}
         title="Replace all records?"
-        message={`This phone will have only the backup’s ${formatCount(preview.recordCount, 'record')}. Anything written or changed since the backup is erased for good.`}
+        message={`This phone will have only the backup’s ${formatCount(preview.recordCount, 'record')}. Other records and newer changes are erased for good.`}
         confirmLabel="Replace all"
         isDestructive
         onConfirm={() => setConfirmation('accepted')}

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/composites/button';
-import { TransferHeading } from '@/components/composites/transfer-heading';
 import { ChooseFileButton } from '@/components/containers/choose-file-button';
 import { TransferScreen } from '@/components/containers/transfer-screen';
 import { useShowTimeline } from '@/hooks/use-show-timeline';
@@ -22,6 +21,7 @@ import { useAppContext } from '@/store/app-context-provider';
 
 import { PasswordStep } from './password-step';
 import { PreviewStep } from './preview-step';
+import { RestoreIntroduction } from './restore-introduction';
 import { RestoreSummary } from './restore-summary';
 
 type RestoreStep =
@@ -80,11 +80,7 @@ export function RestoreScreen(): ReactElement {
           task={task}
           footer={<ChooseFileButton onPick={inspectFile} />}
         >
-          <TransferHeading
-            icon="refresh-outline"
-            title="Bring back a backup"
-            message="Choose an .nhb file and enter its password. You’ll see what’s inside before anything changes."
-          />
+          <RestoreIntroduction />
         </TransferScreen>
       );
     case 'password':

@@ -21,7 +21,7 @@ export function RestoreSummary({ preview, result }: RestoreSummaryProps): ReactE
         message={
           isMerge
             ? 'This phone has every record in the backup, and your newer changes.'
-            : 'The records on this phone now match the backup.'
+            : 'This phone now matches the backup.'
         }
       />
       {isMerge ? (
