@@ -5,7 +5,7 @@ export type ImportProblem =
   /** `lineNumber` is null for a date in the file's name. */
   | { code: 'ambiguousDate'; path: string; lineNumber: number | null; value: string }
   | { code: 'tooMuchText'; byteCount: number }
-  | { code: 'tooManyRecords' };
+  | { code: 'tooManyRecords' | 'tooManyMoods' };
 
 /** The chosen file cannot be imported. Nothing was written. */
 export class ImportError extends Error {

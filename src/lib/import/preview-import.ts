@@ -4,6 +4,8 @@ import type { ContentCounts } from '@/lib/transfer/stored-totals';
 import { TransferMonitor, type TransferOptions } from '@/lib/transfer/transfer-monitor';
 import type { PickedFile } from '@/services/files';
 
+import { ImportError } from './errors';
+import { MAX_CUSTOM_MOOD_COUNT } from './limits';
 import { planRecords } from './plan-records';
 import { readEntries } from './read-entries';
 import { withSource } from './source-files';
@@ -56,6 +58,7 @@ function listCustomMoods(records: PlannedRecord[]): CustomMood[] {
   for (const { moodName } of records) {
     if (moodName) recordCounts.set(moodName, (recordCounts.get(moodName) ?? 0) + 1);
   }
+  if (recordCounts.size > MAX_CUSTOM_MOOD_COUNT) throw new ImportError({ code: 'tooManyMoods' });
   return Array.from(recordCounts, ([name, recordCount]) => ({ name, recordCount })).sort(
     (first, second) => second.recordCount - first.recordCount,
   );

@@ -1,5 +1,5 @@
 import { createExport } from '@/lib/export/create-export';
-import type { TestFile } from '@/lib/import/__tests__/import-helpers';
+import type { TestFile } from '@/lib/import/__tests__/test-files';
 import { createDefaultContent } from '@/lib/records/record-content';
 import { mergeRecords, type IncomingRecord } from '@/lib/transfer/commit-records';
 import { TransferMonitor } from '@/lib/transfer/transfer-monitor';

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { importPhoto } from '@/lib/attachments/import-photo';
-import { createZip, importFile, listRecords } from '@/lib/import/__tests__/import-helpers';
+import { importFile, listRecords } from '@/lib/import/__tests__/import-helpers';
+import { createZip } from '@/lib/import/__tests__/test-files';
 import {
   MOODS,
   RECORD_TYPES,

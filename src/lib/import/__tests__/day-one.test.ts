@@ -1,12 +1,6 @@
 import { createTestImage } from '../../../../dev/node/create-test-image';
-import {
-  createDayOneJson,
-  createFile,
-  createZip,
-  getNoticeNames,
-  importFile,
-  toLocalIsoString,
-} from './import-helpers';
+import { getNoticeNames, importFile, toLocalIsoString } from './import-helpers';
+import { createDayOneJson, createFile, createZip } from './test-files';
 
 function importEntries(...entries: object[]) {
   return importFile(createFile('Journal.json', createDayOneJson(...entries)));
@@ -44,6 +38,12 @@ describe('Day One import', () => {
       expect(records[0]?.eventAt).toBe(toLocalIsoString(time));
     },
   );
+
+  it('reads a date that a converter wrote with a space and a short offset', async () => {
+    const { records } = await importEntries({ text: 'Away', creationDate: '2023-05-04 10:30+0100' });
+
+    expect(records[0]?.createdAt).toBe('2023-05-04T09:30:00.000Z');
+  });
 
   it('keeps the instant of an entry whose zone is unknown', async () => {
     const { records } = await importEntries({ text: 'Away', timeZone: 'Mars/Olympus' });

@@ -1,13 +1,7 @@
 import { UnmappedMoodError } from '@/lib/import/run-import';
 
-import {
-  createDaylioFile,
-  createFile,
-  getNoticeNames,
-  importFile,
-  previewFile,
-  toLocalIsoString,
-} from './import-helpers';
+import { getNoticeNames, importFile, previewFile, toLocalIsoString } from './import-helpers';
+import { createDaylioFile, createFile } from './test-files';
 
 const CLEAN_FILE = createDaylioFile(
   '2024-03-14,14 March,Thursday,14:03,rad,"walk | bad sleep",Sun,"Out, at last"',
@@ -81,6 +75,14 @@ describe('Daylio import', () => {
     const file = createDaylioFile('2024-03-14,,,09:00,worn out,,,');
 
     await expect(importFile(file)).rejects.toThrow(UnmappedMoodError);
+  });
+
+  it('refuses more custom moods than a user can map', async () => {
+    const rows = Array.from({ length: 201 }, (_, index) => `2024-03-14,,,09:00,mood ${index},,,`);
+
+    await expect(previewFile(createDaylioFile(...rows))).rejects.toMatchObject({
+      problem: { code: 'tooManyMoods' },
+    });
   });
 
   it('keeps two identical rows as two records', async () => {

@@ -1,5 +1,6 @@
 import { createTestImage } from '../../../../dev/node/create-test-image';
-import { createKeepJson, createZip, getNoticeNames, importFile } from './import-helpers';
+import { getNoticeNames, importFile } from './import-helpers';
+import { createKeepJson, createZip } from './test-files';
 
 function importNote(note: object, otherFiles: Record<string, string | Uint8Array> = {}) {
   return importFile(

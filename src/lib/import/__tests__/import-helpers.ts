@@ -1,5 +1,3 @@
-import { strToU8, zipSync } from 'fflate';
-
 import { previewImport, type ImportPreview } from '@/lib/import/preview-import';
 import { runImport, type MoodMapping } from '@/lib/import/run-import';
 import type { DateOrder, NoticeReason } from '@/lib/import/types';
@@ -7,47 +5,7 @@ import { queryRecordsForBackup } from '@/lib/records/read-records';
 import type { OpenRecord } from '@/lib/records/types';
 
 import { createTestContext, type TestContext } from '../../../../dev/node/create-test-context';
-
-type FileContent = string | Uint8Array;
-
-export interface TestFile {
-  name: string;
-  bytes: Uint8Array;
-}
-
-function toBytes(content: FileContent): Uint8Array {
-  return typeof content === 'string' ? strToU8(content) : content;
-}
-
-export function createFile(name: string, content: FileContent): TestFile {
-  return { name, bytes: toBytes(content) };
-}
-
-export function createZip(contents: Record<string, FileContent>): TestFile {
-  const entries = Object.entries(contents).map(([path, content]) => [path, toBytes(content)]);
-  const mtime = new Date(2022, 4, 6, 7, 8);
-  return createFile('export.zip', zipSync(Object.fromEntries(entries), { mtime }));
-}
-
-export function createDaylioFile(...rows: string[]): TestFile {
-  const header = 'full_date,date,weekday,time,mood,activities,note_title,note';
-  return createFile('daylio.csv', [header, ...rows].join('\n'));
-}
-
-export function createDayOneJson(...entries: object[]): string {
-  return JSON.stringify({
-    metadata: { version: '1.0' },
-    entries: entries.map((entry, index) => ({
-      uuid: `ENTRY${index}`,
-      creationDate: '2023-05-04T09:30:00Z',
-      ...entry,
-    })),
-  });
-}
-
-export function createKeepJson(note: object): string {
-  return JSON.stringify({ createdTimestampUsec: 1_650_000_000_123_000, ...note });
-}
+import type { TestFile } from './test-files';
 
 /** The instant of a wall-clock time in the zone that the tests run in. */
 export function toLocalIsoString(wallClock: string): string {

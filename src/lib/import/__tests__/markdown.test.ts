@@ -1,12 +1,6 @@
 import { createTestImage } from '../../../../dev/node/create-test-image';
-import {
-  createFile,
-  createZip,
-  getNoticeNames,
-  importFile,
-  previewFile,
-  toLocalIsoString,
-} from './import-helpers';
+import { getNoticeNames, importFile, previewFile, toLocalIsoString } from './import-helpers';
+import { createFile, createZip } from './test-files';
 
 const CLEAN_NOTE =
   '---\ntitle: Walk\ncreated: 2021-06-15 08:30\ntags: [rain, old town]\n---\n\nWet.\n';
@@ -31,6 +25,7 @@ describe('Markdown import', () => {
   });
 
   it.each([
+    ['no-break spaces', CLEAN_NOTE.replace(/: /g, ':\u00A0')],
     ['a byte-order mark and CRLF', `\uFEFF${CLEAN_NOTE.replace(/\n/g, '\r\n')}`],
     [
       'keys in another case',

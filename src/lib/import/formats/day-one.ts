@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createEntry } from '@/lib/import/create-entry';
+import { parseDate } from '@/lib/import/parse-date';
 import { getFileName } from '@/lib/import/source-paths';
 import { replaceOutsideCode, trimBlankLines } from '@/lib/import/text/replace-outside-code';
 import type { EntryAttachment, ImportEntry, ParsedItems, SourceDocument } from '@/lib/import/types';
@@ -14,16 +15,25 @@ const mediaListSchema = z
       identifier: z.string().nullish(),
       md5: z.string().nullish(),
       type: z.string().nullish(),
-      orderInEntry: z.number().nullish(),
-      duration: z.number().nullish(),
+      orderInEntry: z.coerce.number().catch(0),
+      duration: z.coerce.number().catch(0),
     }),
   )
   .nullish();
 
+// Day One writes ISO 8601. Converters from other journals write looser forms, such as `+0100`.
+const timeSchema = timestampSchema.or(
+  z
+    .string()
+    .regex(/^\d{4}/)
+    .transform((text) => parseDate(text, null)?.isoString)
+    .pipe(z.string()),
+);
+
 const entrySchema = z.object({
   uuid: z.string().nullish(),
-  creationDate: timestampSchema,
-  modifiedDate: timestampSchema.optional().catch(undefined),
+  creationDate: timeSchema,
+  modifiedDate: timeSchema.optional().catch(undefined),
   timeZone: z.string().nullish(),
   text: z.string().nullish(),
   tags: z.array(z.coerce.string()).nullish(),
@@ -90,7 +100,7 @@ function listAttachments(entry: DayOneEntry, document: SourceDocument): EntryAtt
     ...(entry.audios ?? []).map((media) => ({ ...media, kind: 'audio' as const })),
   ].map((media) => {
     const linkIndex = media.identifier ? text.indexOf(media.identifier) : -1;
-    return { ...media, order: linkIndex < 0 ? text.length + (media.orderInEntry ?? 0) : linkIndex };
+    return { ...media, order: linkIndex < 0 ? text.length + media.orderInEntry : linkIndex };
   });
   return mediaItems
     .sort((first, second) => first.order - second.order)
@@ -100,7 +110,7 @@ function listAttachments(entry: DayOneEntry, document: SourceDocument): EntryAtt
       return {
         kind,
         sourcePath: document.findFile(path) ?? path,
-        durationSec: duration && duration > 0 ? duration : undefined,
+        durationSec: duration > 0 ? duration : undefined,
       };
     });
 }

@@ -38,8 +38,9 @@ function parseMapping(source: string): [key: string, value: unknown][] | null {
   }
 }
 
-/** Repairs the two usual faults of typed YAML: uneven list indentation and an unquoted colon. */
-function repairField(source: string): string {
+/** Repairs the usual faults of typed YAML: an unquoted colon, uneven or no-break indentation. */
+function repairField(writtenSource: string): string {
+  const source = writtenSource.replace(/\u00A0/g, ' ');
   const [, key, value] = /^([^:\n]+): +(\S.*)\n*$/.exec(source) ?? [];
   if (value !== undefined) return `${key}: ${JSON.stringify(value.trim())}`;
   return source.replace(/^[ \t]*- /gm, '  - ');
