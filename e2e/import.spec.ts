@@ -25,7 +25,10 @@ test.beforeEach(async ({ app }) => {
 
 test('imports a Day One zip with its photo', async ({ app, page }) => {
   const journal = createDayOneJson(
-    { text: '# Lisbon\nTrams\\.\n![](dayone-moment://P1)', photos: [{ identifier: 'P1', md5: 'a' }] },
+    {
+      text: '# Lisbon\nTrams\\.\n![](dayone-moment://P1)',
+      photos: [{ identifier: 'P1', md5: 'a' }],
+    },
     { text: 'Home again', creationDate: '2024-01-20T18:00:00Z' },
   );
   const photo = await createTestImage(3000, 2000);

@@ -23,7 +23,12 @@ async function createJournalZip(): Promise<TestFile> {
   }));
   const journal = createDayOneJson(
     ...entries,
-    { text: 'Coast', photos: [{ md5: 'a' }, { md5: 'b' }, { md5: 'c' }], weather: {}, location: {} },
+    {
+      text: 'Coast',
+      photos: [{ md5: 'a' }, { md5: 'b' }, { md5: 'c' }],
+      weather: {},
+      location: {},
+    },
     { text: 'Concert', audios: [{ md5: 'd' }], videos: [{ md5: '9f2c41d07be35a68', type: 'mov' }] },
     {},
   );

@@ -44,7 +44,8 @@ export function ImportScreen(): ReactElement {
   function readFile(file: PickedFile, dateOrder?: DateOrder): void {
     void task.run((options) =>
       previewImport(context, file, { ...options, dateOrder }).then(
-        (preview) => setStep({ name: preview.customMoods.length > 0 ? 'moods' : 'preview', preview }),
+        (preview) =>
+          setStep({ name: preview.customMoods.length > 0 ? 'moods' : 'preview', preview }),
         (error: unknown) => setStep(toRefusedStep(file, error)),
       ),
     );

@@ -78,7 +78,11 @@ export function PreviewStep({
 
   const days = new Set([dateRange.start, dateRange.end].map(formatter.formatDate));
   return (
-    <TransferScreen title="Import" task={task} footer={<Button label="Import" onPress={onImport} />}>
+    <TransferScreen
+      title="Import"
+      task={task}
+      footer={<Button label="Import" onPress={onImport} />}
+    >
       {fileCard}
       <ContentTiles counts={preview} />
       <Surface style={styles.details}>

@@ -43,7 +43,8 @@ function describeProblem(problem: ImportProblem): Refusal {
     case 'unknownFormat':
       return {
         title: 'Not a format Daystrand reads',
-        message: 'Choose a Day One JSON export, a Daylio CSV, a Google Keep Takeout, or Markdown or text files.',
+        message:
+          'Choose a Day One JSON export, a Daylio CSV, a Google Keep Takeout, or Markdown or text files.',
       };
     case 'emptyFile':
       return { title: 'This file is empty', message: 'Export or download it again.' };

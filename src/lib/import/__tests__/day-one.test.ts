@@ -40,7 +40,10 @@ describe('Day One import', () => {
   );
 
   it('reads a date that a converter wrote with a space and a short offset', async () => {
-    const { records } = await importEntries({ text: 'Away', creationDate: '2023-05-04 10:30+0100' });
+    const { records } = await importEntries({
+      text: 'Away',
+      creationDate: '2023-05-04 10:30+0100',
+    });
 
     expect(records[0]?.createdAt).toBe('2023-05-04T09:30:00.000Z');
   });

@@ -8,7 +8,14 @@ import { TransferCancelledError } from '@/lib/transfer/transfer-monitor';
 import { createTestContext } from '../../../../dev/node/create-test-context';
 import { createTestImage } from '../../../../dev/node/create-test-image';
 import { getNoticeNames, importFile, listRecords, previewFile } from './import-helpers';
-import { createDaylioFile, createDayOneJson, createFile, createKeepJson, createZip, type TestFile } from './test-files';
+import {
+  createDaylioFile,
+  createDayOneJson,
+  createFile,
+  createKeepJson,
+  createZip,
+  type TestFile,
+} from './test-files';
 
 const LATIN_1_TEXT = new Uint8Array([0x43, 0x61, 0x66, 0xe9, 0x21]);
 

@@ -41,4 +41,3 @@ export function createDayOneJson(...entries: object[]): string {
 export function createKeepJson(note: object): string {
   return JSON.stringify({ createdTimestampUsec: 1_650_000_000_123_000, ...note });
 }
-

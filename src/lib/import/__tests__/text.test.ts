@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { appendTagLine, formatTagLine } from '@/lib/import/text/append-tags';
 import { convertNoteHtml } from '@/lib/import/text/convert-note-html';
