@@ -41,8 +41,8 @@ function PlayerControls({ attachment, onRemove }: VoicePlayerProps): ReactElemen
   const { colors } = useTheme();
   const [playback] = useState(() => new VoicePlayback(context, attachment));
   const { status, positionSec, durationSec } = useSyncExternalStore(
-    playback.subscribe,
-    playback.getState,
+    playback.state.subscribe,
+    playback.state.get,
   );
 
   useEffect(() => navigation.addListener('blur', playback.stop), [navigation, playback]);

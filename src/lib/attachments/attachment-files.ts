@@ -11,6 +11,10 @@ export function createAttachmentPath(crypto: CryptoService, extension: string): 
   return `${ATTACHMENT_DIRECTORY}/${createId(crypto)}.${extension}`;
 }
 
+export function getFileExtension(path: string): string {
+  return path.slice(path.lastIndexOf('.') + 1);
+}
+
 export function listFilePaths(
   attachments: Pick<AttachmentContent, 'filePath' | 'thumbnailPath'>[],
 ): string[] {

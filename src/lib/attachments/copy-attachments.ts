@@ -2,7 +2,11 @@ import type { AppContext } from '@/lib/app-context';
 import { createId } from '@/lib/create-id';
 import type { AttachmentContent } from '@/lib/records/types';
 
-import { createAttachmentPath, removeUnreferencedFiles } from './attachment-files';
+import {
+  createAttachmentPath,
+  getFileExtension,
+  removeUnreferencedFiles,
+} from './attachment-files';
 
 /** Gives each attachment a new id and its own files. A missing file stays missing in the copy. */
 export async function copyAttachments(
@@ -13,7 +17,7 @@ export async function copyAttachments(
   const createdPaths: string[] = [];
 
   async function copyFile(path: string): Promise<string> {
-    const copyPath = createAttachmentPath(crypto, path.slice(path.lastIndexOf('.') + 1));
+    const copyPath = createAttachmentPath(crypto, getFileExtension(path));
     createdPaths.push(copyPath);
     if ((await files.getSize(path)) !== null) await files.copy(path, copyPath);
     return copyPath;

@@ -1,12 +1,12 @@
 import type { AppContext } from '@/lib/app-context';
-import { createEmitter } from '@/lib/emitter';
 import { logError } from '@/lib/log-error';
 import type { AttachmentContent } from '@/lib/records/types';
 import type { AudioPlayer, PlaybackStatus } from '@/services/audio';
 
 import { acquireAudioFocus } from './audio-focus';
+import { ObservableState } from './observable-state';
 
-export interface VoicePlaybackState {
+interface VoicePlaybackState {
   status: PlaybackStatus['state'] | 'missing';
   positionSec: number;
   /** 0 for an imported recording until its file is loaded. */
@@ -15,32 +15,32 @@ export interface VoicePlaybackState {
 
 /** Plays one voice attachment. It holds a native player only from `play` until `stop`. */
 export class VoicePlayback {
-  private readonly changes = createEmitter<void>();
+  readonly state: ObservableState<VoicePlaybackState>;
   private player: AudioPlayer | null = null;
-  private state: VoicePlaybackState;
 
   constructor(
     private readonly context: AppContext,
     private readonly attachment: AttachmentContent,
   ) {
-    this.state = { status: 'paused', positionSec: 0, durationSec: attachment.durationSec ?? 0 };
+    const durationSec = attachment.durationSec ?? 0;
+    this.state = new ObservableState<VoicePlaybackState>({
+      status: 'paused',
+      positionSec: 0,
+      durationSec,
+    });
   }
-
-  readonly subscribe = this.changes.addListener;
-
-  readonly getState = (): VoicePlaybackState => this.state;
 
   /** Frees the native player. The next `play` continues from the same position. */
   readonly stop = (): void => {
     this.player?.release();
     this.player = null;
-    if (this.state.status === 'playing') this.setState({ status: 'paused' });
+    if (this.state.get().status === 'playing') this.state.update({ status: 'paused' });
   };
 
   async detectMissingFile(): Promise<void> {
     try {
       const byteCount = await this.context.services.files.getSize(this.attachment.filePath);
-      if (byteCount === null) this.setState({ status: 'missing' });
+      if (byteCount === null) this.state.update({ status: 'missing' });
     } catch (error) {
       this.handleError(error);
     }
@@ -48,7 +48,7 @@ export class VoicePlayback {
 
   async play(): Promise<void> {
     const { audio } = this.context.services;
-    const { positionSec } = this.state;
+    const { positionSec } = this.state.get();
     acquireAudioFocus(audio, this.stop);
     try {
       const isNewPlayer = this.player === null;
@@ -67,16 +67,16 @@ export class VoicePlayback {
   }
 
   async seek(requestedSec: number): Promise<void> {
-    const positionSec = Math.min(Math.max(requestedSec, 0), this.state.durationSec);
-    this.setState({ positionSec });
+    const positionSec = Math.min(Math.max(requestedSec, 0), this.state.get().durationSec);
+    this.state.update({ positionSec });
     await this.player?.seek(positionSec).catch((error: unknown) => this.handleError(error));
   }
 
   private handleStatus({ state, positionSec, durationSec }: PlaybackStatus): void {
     if (state === 'failed') return this.fail();
     // A player that is still loading reports position 0, even after a seek.
-    if (durationSec === null) this.setState({ status: state });
-    else this.setState({ status: state, positionSec, durationSec });
+    if (durationSec === null) this.state.update({ status: state });
+    else this.state.update({ status: state, positionSec, durationSec });
   }
 
   private handleError(error: unknown): void {
@@ -86,11 +86,6 @@ export class VoicePlayback {
 
   private fail(): void {
     this.stop();
-    this.setState({ status: 'failed', positionSec: 0 });
-  }
-
-  private setState(fields: Partial<VoicePlaybackState>): void {
-    this.state = { ...this.state, ...fields };
-    this.changes.emit();
+    this.state.update({ status: 'failed', positionSec: 0 });
   }
 }

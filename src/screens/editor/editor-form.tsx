@@ -16,6 +16,11 @@ import type { EditStart } from '@/lib/records/start-edit';
 import type { ValidationIssue } from '@/lib/records/validation';
 import { useAppContext } from '@/store/app-context-provider';
 
+import { AttachmentButtons } from './attachments/attachment-buttons';
+import { AttachmentList } from './attachments/attachment-list';
+import { AttachmentStatus } from './attachments/attachment-status';
+import { useAttachments } from './attachments/use-attachments';
+import { useDeferredSave } from './attachments/use-deferred-save';
 import { ConflictView } from './conflict-view';
 import { DiscardGuard } from './discard-guard';
 import { EditorFields } from './editor-fields';
@@ -37,7 +42,13 @@ export function EditorForm({ start, onSaved }: EditorFormProps): ReactElement {
   const [state, update] = useState(() => createEditorState(start.edit.content));
   const { content } = state;
   const scroller = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
-  useDraft(session, content);
+  const storeDraft = useDraft(session, content);
+  const attachments = useAttachments({
+    recordId: start.edit.recordId,
+    items: content.attachments,
+    update,
+    storeDraft,
+  });
 
   function revealProblem([firstIssue]: ValidationIssue[]): void {
     const itemId = firstIssue && getIssueItemId(firstIssue);
@@ -52,6 +63,8 @@ export function EditorForm({ start, onSaved }: EditorFormProps): ReactElement {
     onRefused: revealProblem,
     onSaved,
   });
+  const deferredSave = useDeferredSave(attachments, save.requestSave);
+  const isSaving = deferredSave.isWaiting || save.status === 'saving';
 
   return (
     <Screen
@@ -69,8 +82,8 @@ export function EditorForm({ start, onSaved }: EditorFormProps): ReactElement {
           <Button
             label="Save"
             size="small"
-            isBusy={save.status === 'saving'}
-            onPress={save.requestSave}
+            isBusy={isSaving}
+            onPress={deferredSave.requestSave}
             style={styles.save}
           />
         )
@@ -95,6 +108,7 @@ export function EditorForm({ start, onSaved }: EditorFormProps): ReactElement {
               />
             )}
             <EditorFields state={state} issues={save.issues} update={update} />
+            <AttachmentList attachments={attachments} />
             {/* A tap below the text continues the body, as on a page. */}
             <Pressable
               accessible={false}
@@ -103,7 +117,10 @@ export function EditorForm({ start, onSaved }: EditorFormProps): ReactElement {
               style={styles.remainder}
             />
           </KeyboardAwareScrollView>
-          <EditorToolbar state={state} update={update} />
+          <AttachmentStatus attachments={attachments} />
+          <EditorToolbar state={state} update={update}>
+            <AttachmentButtons attachments={attachments} isDisabled={isSaving} />
+          </EditorToolbar>
         </>
       )}
       {content.releaseAt !== null && (
