@@ -20,6 +20,7 @@ const RECORDS: Record<string, Partial<SeedRecord>> = {
   links: {
     body: `${createTexts(3800, (index) => `https://example.org/${index} `).join('')}https://example.org/finale`,
   },
+  images: { body: `${'https://example.org/a.png\n'.repeat(3800)}finale` },
   'nested quotes': { body: `${'>'.repeat(99_000)} finale` },
   'nested emphasis': { body: `${'*a '.repeat(16_000)}${' a*'.repeat(16_000)} finale` },
   'checklist rows': {
@@ -33,7 +34,7 @@ const RECORDS: Record<string, Partial<SeedRecord>> = {
 
 for (const [name, record] of Object.entries(RECORDS)) {
   test(`mounts only a few screens of ${name}, and scrolls to the end`, async ({ app, page }) => {
-    await app.open({ records: [{ ...record, title: 'Long' }] });
+    await app.open({ records: [{ ...record, title: 'Long' }], network: { isOnline: false } });
     await openRecordDetail(page, 'Long');
     const content = getRecordContent(page);
     await expect(content.getByRole('heading', { name: 'Long' })).toBeVisible();

@@ -142,3 +142,19 @@ test('Record Detail: error', async ({ app, page, captureScene, allowConsoleError
   await expect(page.getByText('Couldn’t load this record')).toBeVisible();
   await captureScene('detail-error');
 });
+
+test('Record Detail: deleted', async ({ app, page, captureScene }) => {
+  await app.open();
+  await expect(page.getByText('No records yet')).toBeVisible();
+  await page.evaluate(() => window.preview.services.notifier.tap('deleted-record-id'));
+  await expect(page.getByText('This record was deleted')).toBeVisible();
+  await captureScene('detail-deleted');
+});
+
+test('Record Detail: attachments', async ({ app, page, captureScene }) => {
+  await app.open({ sample: 'demo' });
+  await app.getField('Search').or(page.getByRole('searchbox')).fill('River path');
+  await showRecord(page, 'River path, early');
+  await expect(app.getButton('Play recording')).toBeVisible();
+  await captureScene('detail-attachments');
+});

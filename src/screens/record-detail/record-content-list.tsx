@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChecklistProgress } from '@/components/composites/checklist-progress';
+import { PhotoGrid } from '@/components/containers/photo-grid';
+import { VoicePlayer } from '@/components/containers/voice-player';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import type { OpenRecord } from '@/lib/records/types';
 
@@ -45,7 +47,7 @@ interface DetailRowViewProps {
   ticks: Ticks;
 }
 
-function DetailRowView({ row, record, ticks }: DetailRowViewProps): ReactElement | null {
+function DetailRowView({ row, record, ticks }: DetailRowViewProps): ReactElement {
   const getTaskTextStyle = useTaskTextStyle();
   switch (row.type) {
     case 'header':
@@ -57,7 +59,11 @@ function DetailRowView({ row, record, ticks }: DetailRowViewProps): ReactElement
         </View>
       );
     case 'photos':
-      return null;
+      return (
+        <View style={styles.section}>
+          <PhotoGrid photos={row.photos} />
+        </View>
+      );
     case 'progress':
       return (
         <View style={styles.progress}>
@@ -82,7 +88,11 @@ function DetailRowView({ row, record, ticks }: DetailRowViewProps): ReactElement
     case 'block':
       return <MarkdownBlockView block={row.block} ticks={ticks} />;
     case 'voice':
-      return null;
+      return (
+        <View style={styles.section}>
+          <VoicePlayer attachment={row.attachment} />
+        </View>
+      );
   }
 }
 

@@ -25,13 +25,6 @@ export function RecordDetailScreen({ route, navigation }: RecordDetailScreenProp
   const { currentData: record, isError, refetch } = useLiveQuery(useGetRecordQuery(recordId));
   const [deletionStage, setDeletionStage] = useState<DeletionStage>('idle');
 
-  // A notification can point this screen at another record while the confirmation is open.
-  const [shownRecordId, setShownRecordId] = useState(recordId);
-  if (shownRecordId !== recordId) {
-    setShownRecordId(recordId);
-    setDeletionStage('idle');
-  }
-
   function deleteIfConfirmed(): void {
     if (deletionStage !== 'confirmed') return;
     deleteRecord(context, recordId).then(
@@ -47,7 +40,7 @@ export function RecordDetailScreen({ route, navigation }: RecordDetailScreenProp
 
   function renderContent(): ReactElement {
     if (record?.sealed) return <SealedCapsule record={record} />;
-    if (record) return <RecordContentList key={record.id} record={record} />;
+    if (record) return <RecordContentList record={record} />;
     if (record === null && deletionStage !== 'confirmed') {
       return (
         <StatusView

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ThemedText } from '@/components/primitives/themed-text';
@@ -33,6 +33,7 @@ export function SealedCapsule({ record }: SealedCapsuleProps): ReactElement {
       alwaysBounceVertical={false}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.xxl }]}
     >
+      <View style={styles.spaceAbove} />
       <CapsuleRing elapsedFraction={1 - remainingMs / sealDurationMs} />
       <ThemedText variant="label" style={[styles.typeName, { color: foreground }]}>
         {record.title === '' ? 'Sealed' : TYPE_NAMES.capsule}
@@ -44,6 +45,7 @@ export function SealedCapsule({ record }: SealedCapsuleProps): ReactElement {
         {`Opens ${formatter.formatLongDate(releaseAt)} at ${formatter.formatTime(releaseAt)}`}
       </ThemedText>
       <CountdownTiles remainingMs={remainingMs} />
+      <View style={styles.spaceBelow} />
     </ScrollView>
   );
 }
@@ -65,7 +67,9 @@ function useRemainingMs(deadline: number): number {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: '12%', paddingHorizontal: SCREEN_MARGIN },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
+  spaceAbove: { flexGrow: 1 },
+  spaceBelow: { flexGrow: 3 },
   typeName: { marginTop: spacing.xxxl, textAlign: 'center' },
   title: { marginTop: spacing.md, textAlign: 'center' },
   releaseDate: { marginTop: spacing.sm, marginBottom: spacing.xxxl, textAlign: 'center' },

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/primitives/touchable';
 import { radii } from '@/constants/theme';
@@ -20,12 +20,13 @@ interface RemoteImageProps {
   altText: string;
 }
 
-export function RemoteImage({ url, altText }: RemoteImageProps): ReactElement | null {
+export function RemoteImage({ url, altText }: RemoteImageProps): ReactElement {
   const isOnline = useIsOnline();
   const openUrl = useOpenUrl();
   const description = altText || splitWebUrl(url).domain;
 
-  if (isOnline === null) return null;
+  // Rows without height would all fit on the screen, and the list would mount every one.
+  if (isOnline === null) return <View style={styles.pending} />;
   // The list recycles this component for other URLs; the key resets the load state.
   if (isOnline) return <OnlineImage key={url} url={url} description={description} />;
   return (
@@ -95,5 +96,6 @@ function getFrameAspectRatio(width: number, height: number): number {
 }
 
 const styles = StyleSheet.create({
+  pending: { width: '100%', aspectRatio: DEFAULT_ASPECT_RATIO },
   frame: { width: '100%', justifyContent: 'center', borderRadius: radii.lg, overflow: 'hidden' },
 });
