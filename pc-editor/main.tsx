@@ -1,5 +1,11 @@
 import { createRoot } from 'react-dom/client';
+import { Provider } from 'react-redux';
 
-import { PinForm } from './session/pin-form';
+import { App } from './app';
+import { createPageStore } from './store/store';
 
-createRoot(document.getElementById('root')!).render(<PinForm />);
+createRoot(document.getElementById('root')!).render(
+  <Provider store={createPageStore(sessionStorage)}>
+    <App />
+  </Provider>,
+);

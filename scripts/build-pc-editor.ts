@@ -1,6 +1,6 @@
 // Bundles pc-editor/ into one HTML document, which the phone app imports and PC Link serves.
 import { createHash } from 'node:crypto';
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildSync, type BuildOptions } from 'esbuild';
@@ -37,7 +37,8 @@ const style = bundleToText({
   loader: { '.ttf': 'dataurl' },
 });
 
-// The empty icon keeps the browser from requesting /favicon.ico.
+const icon = readFileSync(path.join(ROOT_DIRECTORY, 'assets/mark.svg'), 'base64');
+
 const html = `<!doctype html>
 <html lang="en">
 <head>
@@ -45,7 +46,7 @@ const html = `<!doctype html>
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="color-scheme" content="light dark">
 <title>Daystrand</title>
-<link rel="icon" href="data:,">
+<link rel="icon" href="data:image/svg+xml;base64,${icon}">
 <style>${style}</style>
 </head>
 <body>

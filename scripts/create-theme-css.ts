@@ -10,9 +10,10 @@ import {
   type TextVariantStyle,
 } from '@/constants/theme';
 
-// The browser derives bold italic from the italic face, which saves one file.
+// The browser derives bold italic from the italic face. The handwriting face would add a third to
+// the page's size for three short lines.
 const EMBEDDED_FONT_NAMES = Object.values(fontFamilies).filter(
-  (fontName) => fontName !== fontFamilies.boldItalic,
+  (fontName) => fontName !== fontFamilies.boldItalic && fontName !== fontFamilies.handwriting,
 );
 
 interface FontFace {

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'react-redux';
+
+import type { RecordContent } from '@/lib/records/types';
+
+import { selectDraft } from '../store/selectors';
+import type { PageState } from '../store/store';
+import { Button } from './button';
+
+const FILE_NAME = 'daystrand-unsaved.md';
+
+export function formatAsMarkdown({ title, checklistItems, body }: RecordContent): string {
+  const rows = checklistItems.map(({ text, done }) => `- [${done ? 'x' : ' '}] ${text}`);
+  return [title && `# ${title}`, rows.join('\n'), body].filter(Boolean).join('\n\n');
+}
+
+/** The way out for typed text when the phone does not come back at this address. */
+export function DownloadDraftButton(): ReactElement {
+  const store = useStore<PageState>();
+
+  function downloadDraft(): void {
+    const draft = selectDraft(store.getState());
+    if (draft === null) return;
+    const file = new Blob([formatAsMarkdown(draft.content)], { type: 'text/markdown' });
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(file);
+    link.download = FILE_NAME;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  }
+
+  return <Button onClick={downloadDraft}>Download my text</Button>;
+}

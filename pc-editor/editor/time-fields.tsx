@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+
+import { getEventShortcuts, getReleaseShortcuts } from '@/lib/dates/time-shortcuts';
+import { toIsoString, toTimestamp } from '@/lib/dates/timestamps';
+import { REMINDER_NAMES } from '@/lib/records/display-names';
+import { REMINDER_OFFSETS_MIN, type RecordContent } from '@/lib/records/types';
+
+import { getErrorAttributes } from '../components/field-error';
+import { Icon } from '../components/icon';
+import { updateContent } from '../store/editor-slice';
+import { usePageDispatch } from '../store/store';
+import { DateTimeField } from './date-time-field';
+import type { FieldErrors } from './field-errors';
+
+interface TimeFieldsProps {
+  content: RecordContent;
+  errors: FieldErrors;
+}
+
+export function TimeFields({ content, errors }: TimeFieldsProps): ReactElement {
+  const dispatch = usePageDispatch();
+  const { type, eventAt, endAt } = content;
+
+  function changeEventAt(nextEventAt: string): void {
+    // A schedule keeps its duration when its start moves.
+    const shiftMs = toTimestamp(nextEventAt) - toTimestamp(eventAt);
+    const nextEndAt = endAt && toIsoString(toTimestamp(endAt) + shiftMs);
+    dispatch(updateContent({ eventAt: nextEventAt, endAt: nextEndAt }));
+  }
+
+  return (
+    <>
+      <DateTimeField
+        label={type === 'schedule' ? 'Starts' : 'Event time'}
+        icon="time-outline"
+        value={eventAt}
+        getShortcuts={getEventShortcuts}
+        onChange={changeEventAt}
+      />
+      {type === 'schedule' && (
+        <DateTimeField
+          label="Ends"
+          icon="flag-outline"
+          value={endAt}
+          rangeStart={eventAt}
+          getShortcuts={() => getEndShortcuts(toTimestamp(eventAt))}
+          errorAttributes={getErrorAttributes('endAt', errors.endAt)}
+          onChange={(nextEndAt) => dispatch(updateContent({ endAt: nextEndAt }))}
+          onClear={() => dispatch(updateContent({ endAt: null }))}
+        />
+      )}
+      {type === 'capsule' ? (
+        <DateTimeField
+          label="Opens"
+          icon="lock-closed"
+          isLabelVisible
+          value={content.releaseAt}
+          getShortcuts={getReleaseShortcuts}
+          errorAttributes={getErrorAttributes('releaseAt', errors.releaseAt)}
+          onChange={(releaseAt) => dispatch(updateContent({ releaseAt }))}
+        />
+      ) : (
+        <label className="select-chip" data-empty={content.reminderOffsetMin === null}>
+          <Icon name="notifications-outline" />
+          <select
+            aria-label="Reminder"
+            className="button button-secondary"
+            value={content.reminderOffsetMin ?? ''}
+            onChange={({ target }) => {
+              const offset = REMINDER_OFFSETS_MIN.find((option) => String(option) === target.value);
+              dispatch(updateContent({ reminderOffsetMin: offset ?? null }));
+            }}
+            {...getErrorAttributes('reminderOffsetMin', errors.reminderOffsetMin)}
+          >
+            <option value="">No reminder</option>
+            {REMINDER_OFFSETS_MIN.map((offset) => (
+              <option key={offset} value={offset}>
+                {REMINDER_NAMES[offset]}
+              </option>
+            ))}
+          </select>
+        </label>
+      )}
+    </>
+  );
+}
+
+function getEndShortcuts(startTime: number): { label: string; value: number }[] {
+  return [
+    { label: '30 min', value: startTime + 30 * 60_000 },
+    { label: '1 hour', value: startTime + 60 * 60_000 },
+    { label: '2 hours', value: startTime + 120 * 60_000 },
+  ];
+}

@@ -1,0 +1,29 @@
+import { useRef } from 'react';
+
+import { useWindowEvent } from '../hooks/use-window-event';
+import { api } from '../store/api';
+
+const POLLING_INTERVAL_MS = 1_500;
+const SESSION_EXTENSION_INTERVAL_MS = 30_000;
+
+/** Polls for changes and extends the session on user input. Returns true while polling fails. */
+export function usePhoneConnection(): boolean {
+  const [extendSession] = api.useExtendSessionMutation({ selectFromResult: () => ({}) });
+  const lastExtensionTime = useRef(0);
+
+  function handleUserInput(): void {
+    if (Date.now() - lastExtensionTime.current < SESSION_EXTENSION_INTERVAL_MS) return;
+    lastExtensionTime.current = Date.now();
+    void extendSession();
+  }
+  useWindowEvent('keydown', handleUserInput);
+  useWindowEvent('pointerdown', handleUserInput);
+  useWindowEvent('wheel', handleUserInput);
+
+  const { hasFailed } = api.useGetStatusQuery(undefined, {
+    pollingInterval: POLLING_INTERVAL_MS,
+    // `error` stays set during the next attempt, whereas `isError` would make the banner flicker.
+    selectFromResult: ({ error }) => ({ hasFailed: error !== undefined }),
+  });
+  return hasFailed;
+}
