@@ -29,6 +29,7 @@ import {
   pricetagOutline,
   reorderTwoOutline,
   search,
+  shapesOutline,
   timeOutline,
   trashOutline,
 } from 'ionicons/icons';
@@ -66,6 +67,7 @@ const ICON_DATA_URIS = {
   'pricetag-outline': pricetagOutline,
   'reorder-two-outline': reorderTwoOutline,
   search,
+  'shapes-outline': shapesOutline,
   'time-outline': timeOutline,
   'trash-outline': trashOutline,
 };

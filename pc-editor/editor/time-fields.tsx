@@ -6,7 +6,7 @@ import { REMINDER_NAMES } from '@/lib/records/display-names';
 import { REMINDER_OFFSETS_MIN, type RecordContent } from '@/lib/records/types';
 
 import { getErrorAttributes } from '../components/field-error';
-import { Icon } from '../components/icon';
+import { SelectChip } from '../components/select-chip';
 import { updateContent } from '../store/editor-slice';
 import { usePageDispatch } from '../store/store';
 import { DateTimeField } from './date-time-field';
@@ -60,26 +60,16 @@ export function TimeFields({ content, errors }: TimeFieldsProps): ReactElement {
           onChange={(releaseAt) => dispatch(updateContent({ releaseAt }))}
         />
       ) : (
-        <label className="select-chip" data-empty={content.reminderOffsetMin === null}>
-          <Icon name="notifications-outline" />
-          <select
-            aria-label="Reminder"
-            className="button button-secondary"
-            value={content.reminderOffsetMin ?? ''}
-            onChange={({ target }) => {
-              const offset = REMINDER_OFFSETS_MIN.find((option) => String(option) === target.value);
-              dispatch(updateContent({ reminderOffsetMin: offset ?? null }));
-            }}
-            {...getErrorAttributes('reminderOffsetMin', errors.reminderOffsetMin)}
-          >
-            <option value="">No reminder</option>
-            {REMINDER_OFFSETS_MIN.map((offset) => (
-              <option key={offset} value={offset}>
-                {REMINDER_NAMES[offset]}
-              </option>
-            ))}
-          </select>
-        </label>
+        <SelectChip
+          aria-label="Reminder"
+          icon="notifications-outline"
+          emptyName="No reminder"
+          options={REMINDER_OFFSETS_MIN}
+          getOptionName={(offset) => REMINDER_NAMES[offset]}
+          value={content.reminderOffsetMin}
+          onChange={(reminderOffsetMin) => dispatch(updateContent({ reminderOffsetMin }))}
+          {...getErrorAttributes('reminderOffsetMin', errors.reminderOffsetMin)}
+        />
       )}
     </>
   );

@@ -8,7 +8,7 @@ import type { AttachmentContent, RecordContent, RecordEdit } from '@/lib/records
 import { api } from './api';
 import { toRecordContent } from './api-content';
 import type { ApiError } from './base-query';
-import { endSession } from './session-slice';
+import { endSession, startSession } from './session-slice';
 
 /** What happened on the phone to a record that has unsaved changes here. */
 export type Conflict = { kind: 'changed'; record: ApiOpenRecord } | { kind: 'deleted' | 'sealed' };
@@ -139,6 +139,10 @@ export const editorSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      .addCase(startSession, ({ draft }) => {
+        // An error about the previous session no longer applies.
+        if (draft) draft.saveError = null;
+      })
       .addCase(endSession, (state, { payload: reason }) =>
         reason === 'signedOut' ? initialState : state,
       )

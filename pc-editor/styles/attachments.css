@@ -34,8 +34,8 @@
 .photo-tile {
   position: relative;
   display: grid;
-  width: 7rem;
-  height: 5.25rem;
+  width: clamp(5.5rem, 9vw, 7rem);
+  aspect-ratio: 4 / 3;
   border-radius: var(--radius-md);
   background: var(--color-background);
   place-items: center;
@@ -88,10 +88,10 @@
 
 .voice-player {
   display: flex;
-  flex: 0 1 calc(50% - var(--space-md));
+  flex: 1 1 20rem;
   align-items: center;
   gap: var(--space-sm);
-  min-width: min(20rem, 100%);
+  min-width: 0;
   padding: var(--space-sm);
   border-radius: var(--radius-lg);
   background: var(--color-background);
@@ -138,6 +138,12 @@
 
   & .photo img {
     object-fit: contain;
+  }
+}
+
+@media (width >= 70rem) {
+  .voice-player {
+    flex: 0 1 calc(50% - var(--space-md));
   }
 }
 

@@ -119,6 +119,7 @@ kbd {
   position: absolute;
   width: 1px;
   height: 1px;
+  overflow: hidden;
   clip-path: inset(50%);
 }
 

@@ -14,16 +14,18 @@
   gap: var(--space-sm);
   padding: 0 var(--space-lg) var(--space-sm);
 
-  & .button {
-    min-height: 1.875rem;
+  & .select-chip {
+    color: var(--color-text-primary);
   }
-}
 
-.type-dot {
-  width: var(--space-compact);
-  height: var(--space-compact);
-  border-radius: var(--radius-pill);
-  background: var(--type-fill);
+  & .select-chip[data-empty='false'] {
+    color: var(--color-on-accent);
+
+    & select {
+      background: var(--color-accent);
+      color: inherit;
+    }
+  }
 }
 
 .timeline-list {
@@ -94,7 +96,13 @@
   }
 }
 
+.axis-row:has([aria-current='true']) > .type-badge {
+  background: var(--type-foreground);
+  color: var(--color-on-accent);
+}
+
 .card {
+  position: relative;
   display: grid;
   grid-template-columns: minmax(0, 1fr);
   gap: var(--space-compact);
@@ -103,13 +111,12 @@
   outline-offset: -2px;
   background: var(--color-surface);
 
-  &:hover,
-  &[aria-current='true'] {
-    background: var(--color-control-background);
+  &:hover {
+    background: color-mix(in srgb, var(--color-control-background), var(--color-surface));
   }
 
   &[aria-current='true'] {
-    box-shadow: inset 0 0 0 1px var(--color-text-secondary);
+    background: var(--color-control-background);
   }
 
   & > :empty {

@@ -1,6 +1,6 @@
 .workspace {
   display: grid;
-  grid-template: auto minmax(0, 1fr) / 25rem minmax(0, 1fr);
+  grid-template: auto minmax(0, 1fr) / clamp(23rem, 34vw, 25rem) minmax(0, 1fr);
   height: 100dvh;
 
   & > .banner {
@@ -14,6 +14,7 @@
   display: flex;
   flex-direction: column;
   grid-row: 2;
+  outline: none;
 }
 
 .record-pane {
@@ -21,7 +22,6 @@
 
   margin: var(--space-lg) var(--space-lg) var(--space-lg) 0;
   border-radius: var(--radius-lg);
-  outline: none;
   background: var(--color-surface);
 }
 
@@ -80,6 +80,10 @@
   & > :is(.button, .chip-row, .shortcut-list) {
     margin-top: var(--space-md);
   }
+}
+
+.connecting-screen {
+  height: 100dvh;
 }
 
 .back-button {

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { TYPE_ICONS } from '@/constants/type-icons';
 import { TYPE_NAMES } from '@/lib/records/display-names';
 import { RECORD_TYPES } from '@/lib/records/types';
 import type { TimelineFilter } from '@/lib/timeline/timeline-filter';
 
 import { Button, IconButton } from '../components/button';
 import { Icon } from '../components/icon';
+import { SelectChip } from '../components/select-chip';
 import { focusFirstCard, focusSearch } from '../workspace/focus';
 import { LabelFilter } from './label-filter';
 
@@ -57,22 +59,21 @@ export function FilterBar({ filter, onChange }: FilterBarProps): ReactElement {
         >
           All
         </Button>
+        <SelectChip
+          aria-label="Type"
+          icon={filter.type ? TYPE_ICONS[filter.type] : 'shapes-outline'}
+          emptyName="Any type"
+          options={RECORD_TYPES}
+          getOptionName={(type) => TYPE_NAMES[type]}
+          value={filter.type}
+          onChange={(type) => onChange({ type })}
+        />
         <LabelFilter kind="tag" selectedName={filter.tag} onChange={(tag) => onChange({ tag })} />
         <LabelFilter
           kind="person"
           selectedName={filter.person}
           onChange={(person) => onChange({ person })}
         />
-        {RECORD_TYPES.map((type) => (
-          <Button
-            key={type}
-            aria-pressed={filter.type === type}
-            onClick={() => onChange({ type: filter.type === type ? null : type })}
-          >
-            <span className="type-dot" data-type={type} />
-            {TYPE_NAMES[type]}
-          </Button>
-        ))}
       </div>
     </div>
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { formatDuration } from '@/lib/format-quantity';
-import { describeCard, listCardLabels } from '@/lib/records/describe-card';
-import { getCardText, REMINDER_NAMES } from '@/lib/records/display-names';
+import { listCardLabels } from '@/lib/records/describe-card';
+import { getCardText, MOOD_NAMES, REMINDER_NAMES, TYPE_NAMES } from '@/lib/records/display-names';
 import type { OpenRecordCard, RecordCardData } from '@/lib/records/types';
 
 import { Photo } from '../attachments/photo';
@@ -31,14 +31,16 @@ export function RecordCard({ card, isSelected, isTabStop, onOpen }: RecordCardPr
       <button
         type="button"
         className={card.sealed ? 'card card-sealed' : 'card'}
-        aria-label={describeCard(card, timeText, formatter)}
+        aria-description={TYPE_NAMES[card.type]}
         aria-current={isSelected}
         tabIndex={isTabStop ? 0 : -1}
         onClick={() => onOpen(card.id)}
       >
         <span className="card-header">
           <strong dir="auto">{heading}</strong>
-          {!card.sealed && card.mood !== null && <MoodFace mood={card.mood} />}
+          {!card.sealed && card.mood !== null && (
+            <MoodFace mood={card.mood} label={`Mood: ${MOOD_NAMES[card.mood]}`} />
+          )}
           <time className="numeric-text" dateTime={card.eventAt}>
             {timeText}
           </time>
@@ -61,12 +63,15 @@ export function RecordCard({ card, isSelected, isTabStop, onOpen }: RecordCardPr
 interface CardBadgeProps {
   icon: IconName;
   text: string;
+  /** What the icon means, where `text` does not say it. */
+  iconLabel?: string;
 }
 
-function CardBadge({ icon, text }: CardBadgeProps): ReactElement {
+function CardBadge({ icon, text, iconLabel }: CardBadgeProps): ReactElement {
   return (
     <span className="card-badge numeric-text">
       <Icon name={icon} />
+      <span className="visually-hidden">{iconLabel}</span>
       {text}
     </span>
   );
@@ -101,11 +106,21 @@ function OpenCardDetails({ card }: OpenCardDetailsProps): ReactElement {
           />
         )}
         {card.reminderOffsetMin !== null && (
-          <CardBadge icon="notifications-outline" text={REMINDER_NAMES[card.reminderOffsetMin]} />
+          <CardBadge
+            icon="notifications-outline"
+            iconLabel="Reminder"
+            text={REMINDER_NAMES[card.reminderOffsetMin]}
+          />
         )}
-        {card.photoCount > 0 && <CardBadge icon="image-outline" text={String(card.photoCount)} />}
+        {card.photoCount > 0 && (
+          <CardBadge icon="image-outline" iconLabel="Photos" text={String(card.photoCount)} />
+        )}
         {card.audioCount > 0 && (
-          <CardBadge icon="mic-outline" text={formatDuration(card.audioDurationSec)} />
+          <CardBadge
+            icon="mic-outline"
+            iconLabel="Voice memos"
+            text={formatDuration(card.audioDurationSec)}
+          />
         )}
       </span>
     </>

@@ -6,8 +6,10 @@ import { api } from '../store/api';
 const POLLING_INTERVAL_MS = 1_500;
 const SESSION_EXTENSION_INTERVAL_MS = 30_000;
 
-/** Polls for changes and extends the session on user input. Returns true while polling fails. */
-export function usePhoneConnection(): boolean {
+type ConnectionState = 'connecting' | 'connected' | 'unreachable';
+
+/** Polls for changes and extends the session on user input. */
+export function usePhoneConnection(): ConnectionState {
   const [extendSession] = api.useExtendSessionMutation({ selectFromResult: () => ({}) });
   const lastExtensionTime = useRef(0);
 
@@ -20,10 +22,14 @@ export function usePhoneConnection(): boolean {
   useWindowEvent('pointerdown', handleUserInput);
   useWindowEvent('wheel', handleUserInput);
 
-  const { hasFailed } = api.useGetStatusQuery(undefined, {
+  const { hasFailed, hasStatus } = api.useGetStatusQuery(undefined, {
     pollingInterval: POLLING_INTERVAL_MS,
     // `error` stays set during the next attempt, whereas `isError` would make the banner flicker.
-    selectFromResult: ({ error }) => ({ hasFailed: error !== undefined }),
+    selectFromResult: ({ data, error }) => ({
+      hasFailed: error !== undefined,
+      hasStatus: data !== undefined,
+    }),
   });
-  return hasFailed;
+  if (hasFailed) return 'unreachable';
+  return hasStatus ? 'connected' : 'connecting';
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Banner } from '../components/banner';
 import { DownloadDraftButton } from '../components/download-draft-button';
+import { Spinner } from '../components/spinner';
 import { RecordPane } from '../editor/record-pane';
 import { closeRecord, openRecord } from '../store/editor-slice';
 import { createRecord } from '../store/save-thunks';
@@ -21,7 +22,7 @@ export function Workspace(): ReactElement {
   const recordId = usePageSelector((state) => state.editor.recordId);
   const hasUnsavedChanges = usePageSelector(selectHasUnsavedChanges);
   const [dialog, setDialog] = useState<'newRecord' | 'shortcuts' | null>(null);
-  const isUnreachable = usePhoneConnection();
+  const connectionState = usePhoneConnection();
   const { confirmDiscard, discardDialog } = useDiscardGuard();
   useKeyboardShortcuts(setDialog);
 
@@ -30,9 +31,18 @@ export function Workspace(): ReactElement {
     else confirmDiscard(() => dispatch(openRecord(nextRecordId)));
   }
 
+  // Dates depend on the phone's clock and locale, which come with the first status.
+  if (connectionState === 'connecting') {
+    return (
+      <main className="message-view connecting-screen">
+        <Spinner label="Connecting to your phone" />
+      </main>
+    );
+  }
+
   return (
     <div className="workspace" data-has-record={recordId !== null}>
-      {isUnreachable && (
+      {connectionState === 'unreachable' && (
         <Banner
           icon="cloud-offline-outline"
           tone="warning"
