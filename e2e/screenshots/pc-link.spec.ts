@@ -18,9 +18,6 @@ test('PC Link while serving', async ({ app, page, request, captureScene }) => {
   await app.openTab('Timeline');
   await expect(app.getButton('PC Link is on')).toBeVisible();
   await captureScene('pc-link-indicator');
-
-  await app.startRecord({ type: 'Time capsule' });
-  await captureScene('pc-link-indicator-editor');
 });
 
 test('PC Link after the PIN was replaced', async ({ app, page, request, captureScene }) => {

@@ -38,8 +38,7 @@ export function PcLinkScreen(): ReactElement {
               you trust.
             </ThemedText>
             <ThemedText variant="secondary" color="textSecondary">
-              The screen stays on while PC Link runs. It stops when you leave the app for more than
-              5 minutes.
+              PC Link keeps the screen on, and stops when you leave the app for more than 5 minutes.
             </ThemedText>
           </View>
         )}
