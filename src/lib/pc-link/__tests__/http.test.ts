@@ -1,6 +1,6 @@
 import { setImmediate as flushTasks } from 'node:timers/promises';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { startTestPcLink, type TestPcLink } from '../../../../dev/pc-link/create-test-pc-link';
 import type { MemoryConnection } from '../../../../dev/pc-link/memory-tcp-service';
