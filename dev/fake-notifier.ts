@@ -55,6 +55,10 @@ export class FakeNotifier implements Notifier {
     return [...this.pending.keys()];
   }
 
+  async listDeliveredIds(): Promise<string[]> {
+    return [...this.delivered.keys()];
+  }
+
   async permissionStatus(): Promise<NotifierPermissions> {
     return { ...this.permissions };
   }

@@ -53,6 +53,7 @@ export async function openBrowserSqlConnection(store: BlobStore): Promise<SqlCon
       await storeImageAfterCommit();
       return rows as Row[];
     },
-    close: async () => database.close(),
+    // The app and the seeding code share this connection, so it lives as long as the page.
+    close: () => Promise.resolve(),
   };
 }

@@ -1,4 +1,5 @@
 import type { Services } from '@/services/services';
+import type { SqlConnection } from '@/services/sql';
 
 import { FakeAuthentication } from '../fake-authentication';
 import { FakeClock } from '../fake-clock';
@@ -14,7 +15,6 @@ import { browserCrypto } from './browser-crypto';
 import { BrowserFileStore } from './browser-file-store';
 import { BrowserPhotos } from './browser-photos';
 import { createBrowserSharing } from './browser-sharing';
-import { openBrowserSqlConnection } from './browser-sql';
 import { BrowserSystem } from './browser-system';
 
 export interface BrowserServices extends Services {
@@ -30,7 +30,10 @@ export interface BrowserServices extends Services {
   sqlFaults: SqlFaultInjector;
 }
 
-export function createBrowserServices(store: BlobStore): BrowserServices {
+export function createBrowserServices(
+  store: BlobStore,
+  connection: SqlConnection,
+): BrowserServices {
   const clock = new FakeClock(Date.now(), true);
   const files = new BrowserFileStore(store);
   const sqlFaults = new SqlFaultInjector();
@@ -41,7 +44,7 @@ export function createBrowserServices(store: BlobStore): BrowserServices {
   network.setState({ isOnline: navigator.onLine });
 
   return {
-    openSqlConnection: async () => sqlFaults.wrapConnection(await openBrowserSqlConnection(store)),
+    openSqlConnection: async () => sqlFaults.wrapConnection(connection),
     audio: new BrowserAudio(clock, files),
     authentication: new FakeAuthentication(),
     clock,

@@ -1,5 +1,6 @@
 import { openAppContext } from '@/lib/app-context';
 import type { Services } from '@/services/services';
+import type { SqlConnection } from '@/services/sql';
 
 import { createDemoRecords, type DemoContext } from '../sample-data/create-demo-records';
 import { generateRecords } from '../sample-data/generate-records';
@@ -14,7 +15,7 @@ import { showHomeScreen, showNotificationBanners } from './phone-shell';
 interface Preview {
   services: BrowserServices;
   configure(settings: PhoneSettings): void;
-  /** Writes to the database directly, so call it while the app is closed. */
+  /** Writes to the database directly, without a change event. */
   addRecords(records: Partial<SeedRecord>[]): Promise<void>;
   /** Starts the app, which a page opened with `?closed` does not do by itself. */
   launch(): Promise<void>;
@@ -40,14 +41,12 @@ async function openDefaultStore(): Promise<BlobStore> {
 
 async function writeSeedRecords(
   services: BrowserServices,
-  store: BlobStore,
+  connection: SqlConnection,
   createRecords: (context: DemoContext) => Iterable<SeedRecord> | Promise<SeedRecord[]>,
 ): Promise<void> {
-  // A connection of its own, because `sqlFault` is meant for the app.
-  const openSqlConnection = () => openBrowserSqlConnection(store);
+  const openSqlConnection = async () => connection;
   const context = { ...(await openAppContext({ ...services, openSqlConnection })), services };
   await seedRecords(context, await createRecords(context));
-  await context.database.close();
 }
 
 export async function startPreview(renderApp: (services: Services) => void): Promise<void> {
@@ -56,7 +55,8 @@ export async function startPreview(renderApp: (services: Services) => void): Pro
   const recordCount = Number(url.searchParams.get('recordCount'));
   const isSample = isDemo || recordCount > 0;
   const store = isSample ? new BlobStore() : await openDefaultStore();
-  const services = createBrowserServices(store);
+  const connection = await openBrowserSqlConnection(store);
+  const services = createBrowserServices(store, connection);
 
   const phoneKey = isSample ? `${STORAGE_NAME}-sample` : STORAGE_NAME;
   applyPhoneSettings(services, { notifications: isSample ? 'granted' : 'undetermined' });
@@ -70,7 +70,7 @@ export async function startPreview(renderApp: (services: Services) => void): Pro
   }
 
   function addRecords(records: Partial<SeedRecord>[]): Promise<void> {
-    return writeSeedRecords(services, store, (context) =>
+    return writeSeedRecords(services, connection, (context) =>
       records.map((fields) => completeRecord(context, fields)),
     );
   }
@@ -82,10 +82,10 @@ export async function startPreview(renderApp: (services: Services) => void): Pro
     hideHomeScreen();
     url.searchParams.delete('closed');
     history.replaceState(null, '', url);
-    if (isDemo) await writeSeedRecords(services, store, createDemoRecords);
+    if (isDemo) await writeSeedRecords(services, connection, createDemoRecords);
     if (recordCount > 0) {
       const records = generateRecords(recordCount, services.clock.now());
-      await writeSeedRecords(services, store, () => records);
+      await writeSeedRecords(services, connection, () => records);
     }
     renderApp(services);
   }

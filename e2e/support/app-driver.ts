@@ -44,7 +44,7 @@ export class AppDriver {
     await this.loadPhone(`/?${query}`);
 
     await this.configure({ now: TEST_TIME, shouldOpenTabs: false, ...settings });
-    if (records) await this.page.evaluate((items) => window.preview.addRecords(items), records);
+    if (records) await this.addRecords(records);
     if (preferences || this.defaultFontStep) {
       const json = JSON.stringify({ fontStep: this.defaultFontStep ?? undefined, ...preferences });
       await this.page.evaluate((value) => localStorage.setItem('preferences', value), json);
@@ -91,6 +91,16 @@ export class AppDriver {
   /** A string `name` must match exactly. */
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** A row or chip, whose accessible name is `label`, then a comma and its value. */
+  getRow(label: string): Locator {
+    return this.getButton(new RegExp(`^${label}(,|$)`));
+  }
+
+  /** Stores records without telling the app, as another writer would between two of its reads. */
+  async addRecords(records: Partial<SeedRecord>[]): Promise<void> {
+    await this.page.evaluate((items) => window.preview.addRecords(items), records);
   }
 
   getField(name: string): Locator {

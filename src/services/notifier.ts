@@ -16,6 +16,8 @@ export interface Notifier {
   /** Cancels the pending notification and removes the delivered one. */
   cancel(notificationId: string): Promise<void>;
   listScheduledIds(): Promise<string[]>;
+  /** Returns the notifications that have fired and are still on display. */
+  listDeliveredIds(): Promise<string[]>;
   permissionStatus(): Promise<NotifierPermissions>;
   /** Shows the system prompt for notifications, or the system page for exact alarms. */
   requestPermission(kind: keyof NotifierPermissions): Promise<void>;

@@ -37,7 +37,7 @@ export function Chip({
   const backgroundColor = colors[isSelected ? 'accent' : background];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={detail === undefined ? label : `${label}, ${detail}`}
       hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
       {...touchableProps}
       style={[styles.chip, { backgroundColor }, style]}

@@ -30,9 +30,7 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   return (
     <Touchable
-      aria-label={label}
-      accessibilityValue={{ text: value }}
-      accessibilityHint={description}
+      aria-label={[label, value, description].filter(Boolean).join(', ')}
       {...touchableProps}
       style={styles.row}
     >

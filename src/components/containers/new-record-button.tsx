@@ -18,6 +18,30 @@ const BUTTON_SIZE = 56;
 /** The bottom padding that lets a list scroll clear of the button. */
 export const NEW_RECORD_BUTTON_CLEARANCE = BUTTON_SIZE + 2 * spacing.lg;
 
+/** The button lies behind the text, so its accessible name is the type's name alone. */
+function TypeTile({ type, onPress }: { type: RecordType; onPress(): void }): ReactElement {
+  const { foreground, tint } = useTheme().typeColors[type];
+  return (
+    <View style={styles.tile}>
+      <Touchable
+        aria-label={TYPE_NAMES[type]}
+        accessibilityHint={TYPE_DESCRIPTIONS[type]}
+        onPress={onPress}
+        style={[StyleSheet.absoluteFill, { backgroundColor: tint, borderRadius: radii.lg }]}
+      />
+      <View aria-hidden style={styles.tileContent}>
+        <Icon name={TYPE_ICONS[type]} size={26} color={foreground} />
+        <ThemedText variant="itemTitle" style={styles.typeName}>
+          {TYPE_NAMES[type]}
+        </ThemedText>
+        <ThemedText variant="secondary" color="textSecondary">
+          {TYPE_DESCRIPTIONS[type]}
+        </ThemedText>
+      </View>
+    </View>
+  );
+}
+
 interface NewRecordButtonProps {
   /** The day that the new record starts on. The default is now. */
   day?: DayKey;
@@ -25,7 +49,7 @@ interface NewRecordButtonProps {
 
 /** The floating "+" with its type picker. Render it as the last child of a tab's `Screen`. */
 export function NewRecordButton({ day }: NewRecordButtonProps): ReactElement {
-  const { colors, typeColors } = useTheme();
+  const { colors } = useTheme();
   const navigation = useAppNavigation();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const chosenType = useRef<RecordType | null>(null);
@@ -58,21 +82,7 @@ export function NewRecordButton({ day }: NewRecordButtonProps): ReactElement {
       >
         <View style={styles.grid}>
           {RECORD_TYPES.map((type) => (
-            <Touchable
-              key={type}
-              aria-label={TYPE_NAMES[type]}
-              accessibilityHint={TYPE_DESCRIPTIONS[type]}
-              onPress={() => closePicker(type)}
-              style={[styles.tile, { backgroundColor: typeColors[type].tint }]}
-            >
-              <Icon name={TYPE_ICONS[type]} size={26} color={typeColors[type].foreground} />
-              <ThemedText variant="itemTitle" style={styles.typeName}>
-                {TYPE_NAMES[type]}
-              </ThemedText>
-              <ThemedText variant="secondary" color="textSecondary">
-                {TYPE_DESCRIPTIONS[type]}
-              </ThemedText>
-            </Touchable>
+            <TypeTile key={type} type={type} onPress={() => closePicker(type)} />
           ))}
         </View>
       </Sheet>
@@ -93,6 +103,7 @@ const styles = StyleSheet.create({
     boxShadow: '0 4px 14px rgba(16, 19, 24, 0.3)',
   },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  tile: { flexGrow: 1, flexBasis: '40%', padding: spacing.md + 2, borderRadius: radii.lg },
+  tile: { flexGrow: 1, flexBasis: '40%' },
+  tileContent: { padding: spacing.md + 2, pointerEvents: 'none' },
   typeName: { marginTop: spacing.sm },
 });

@@ -10,7 +10,7 @@ import { radii, spacing } from '@/constants/theme';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useDateFormatter } from '@/hooks/use-dates';
 import { useTheme } from '@/hooks/use-theme';
-import { describeCard } from '@/lib/records/describe-card';
+import { describeCardIcons } from '@/lib/records/describe-card';
 import { getCardText } from '@/lib/records/display-names';
 import type { RecordCardData } from '@/lib/records/types';
 
@@ -38,7 +38,7 @@ export const RecordCard = memo(function RecordCard({
     <AxisRow marker={<TypeBadge type={card.type} />} markerOffset={spacing.sm}>
       <Touchable
         testID="record-card"
-        aria-label={describeCard(card, time, formatter)}
+        accessibilityHint={describeCardIcons(card)}
         onPress={() => navigation.navigate('RecordDetail', { recordId: card.id })}
         style={[styles.card, { backgroundColor }]}
       >

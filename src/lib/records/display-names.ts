@@ -1,4 +1,6 @@
 // The user's words for record values, shared by the phone, notifications and the PC page.
+import { splitLabels } from '@/lib/markdown/labels';
+
 import type { LabelKind, Mood, RecordCardData, RecordType, ReminderOffsetMin } from './types';
 
 export const TYPE_NAMES: Record<RecordType, string> = {
@@ -41,15 +43,25 @@ export interface CardText {
   excerpt: string;
 }
 
+/** Drops the tags and people that follow the last sentence, since a card lists them anyway. */
+function trimTrailingLabels(text: string): string {
+  const segments = splitLabels(text);
+  const end = segments.findLastIndex((segment) => !segment.label && segment.text.trim() !== '') + 1;
+  const prose = segments
+    .slice(0, end)
+    .map((segment) => segment.text)
+    .join('')
+    .trim();
+  return prose === '' || /[.!?。！？]$/.test(prose) ? prose : text;
+}
+
 /** The heading is the title, else the mood, else the first line, else the type. */
 export function getCardText(card: RecordCardData): CardText {
   if (card.sealed) return { heading: card.title || TYPE_NAMES.capsule, excerpt: '' };
-  const heading = card.title || (card.mood === null ? '' : MOOD_NAMES[card.mood]);
-  if (heading === '') {
-    return {
-      heading: card.firstLine || TYPE_NAMES[card.type],
-      excerpt: card.summary ?? card.preview,
-    };
-  }
-  return { heading, excerpt: card.summary ?? `${card.firstLine} ${card.preview}`.trim() };
+  const ownHeading = card.title || (card.mood === null ? '' : MOOD_NAMES[card.mood]);
+  const bodyText = ownHeading === '' ? card.preview : `${card.firstLine} ${card.preview}`.trim();
+  return {
+    heading: ownHeading || card.firstLine || TYPE_NAMES[card.type],
+    excerpt: trimTrailingLabels(card.summary ?? bodyText),
+  };
 }

@@ -48,6 +48,15 @@ async function scheduleNotification(
   );
 }
 
+/** A delivered notification would go on showing the title of a deleted record. */
+async function dismissOrphanNotifications({ database, services }: AppContext): Promise<void> {
+  const orphans = await database.query<{ id: string }>(
+    'SELECT value AS id FROM json_each(?) WHERE NOT EXISTS (SELECT 1 FROM records WHERE records.id = value)',
+    [JSON.stringify(await services.notifier.listDeliveredIds())],
+  );
+  for (const { id } of orphans) await services.notifier.cancel(id);
+}
+
 /** Makes the system's pending notifications match the database. It touches only the difference. */
 export async function reconcileReminders(
   context: AppContext,
@@ -74,6 +83,7 @@ export async function reconcileReminders(
   for (const recordId of scheduledIds) {
     if (!keptIds.has(recordId)) await cancelNotification(context, recordId);
   }
+  await dismissOrphanNotifications(context);
   if ((await services.notifier.permissionStatus()).notifications !== 'granted') return;
   for (const reminder of upcoming) {
     if (keptIds.has(reminder.id)) continue;

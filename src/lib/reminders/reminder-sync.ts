@@ -28,22 +28,13 @@ export function startReminderSync(context: AppContext): ReminderSync {
     appliedConditions = conditions;
   }
 
-  function enqueueLogged(task: () => Promise<void>): void {
-    enqueue(task).catch((error: unknown) => logError('reminder reconciliation', error));
-  }
-
   function queueRun(): void {
-    if (!isRunQueued) enqueueLogged(reconcile);
+    if (isRunQueued) return;
     isRunQueued = true;
+    enqueue(reconcile).catch((error: unknown) => logError('reminder reconciliation', error));
   }
 
   queueRun();
-  const stop = context.changes.addListener((change) => {
-    // A notification that was already delivered still shows the deleted record's title.
-    if (change.cause === 'delete') {
-      change.recordIds.forEach((recordId) => enqueueLogged(() => notifier.cancel(recordId)));
-    }
-    queueRun();
-  });
+  const stop = context.changes.addListener(queueRun);
   return { stop, waitUntilIdle: () => enqueue(() => Promise.resolve()) };
 }

@@ -92,8 +92,7 @@ export function TimeFields({ content, issues, onChange }: TimeFieldsProps): Reac
           {controls.map(({ field, icon, label, value }) => (
             <Chip
               key={field}
-              aria-label={label}
-              accessibilityValue={{ text: value }}
+              aria-label={`${label}, ${value}`}
               icon={icon}
               label={value}
               color={content[field] === null ? 'textSecondary' : 'textPrimary'}

@@ -71,6 +71,11 @@ export function createNotifier(): Notifier {
       return requests.map((request) => request.identifier);
     },
 
+    async listDeliveredIds() {
+      const notifications = await Notifications.getPresentedNotificationsAsync();
+      return notifications.map((notification) => notification.request.identifier);
+    },
+
     permissionStatus: async () => ({
       notifications: await getNotificationPermission(),
       exactAlarms: getExactAlarmPermission(),

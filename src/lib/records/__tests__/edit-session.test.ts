@@ -1,0 +1,107 @@
+import { removeOrphanFiles } from '@/lib/attachments/attachment-files';
+
+import { createTestContext, restartTestContext } from '../../../../dev/node/create-test-context';
+import { deleteRecord } from '../delete-record';
+import { listDrafts } from '../drafts';
+import { EditSession } from '../edit-session';
+import { startDuplicate, startNewRecord, startRecordEdit } from '../start-edit';
+import {
+  createAttachment,
+  createItems,
+  createRecord,
+  DAY_MS,
+  getTimeFromNow,
+  listTitles,
+} from './record-helpers';
+
+let context;
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+describe('a session for a new record', () => {
+  let session;
+  let blankContent;
+  let content;
+  beforeEach(() => {
+    const start = startNewRecord(context, 'todo');
+    session = new EditSession(context, start);
+    blankContent = start.edit.content;
+    content = { ...blankContent, title: 'Plans' };
+  });
+
+  it('does not count a blank row as a change', () => {
+    expect(session.hasChanges({ ...blankContent, checklistItems: createItems('', ' ') })).toBe(
+      false,
+    );
+  });
+
+  it('has its draft and the draft’s files at the next launch', async () => {
+    const attachments = [await createAttachment(context)];
+    await session.updateDraft({ ...content, attachments });
+    const nextLaunch = await restartTestContext(context);
+    await removeOrphanFiles(nextLaunch);
+    expect(await listDrafts(nextLaunch)).toMatchObject([{ content: { title: 'Plans' } }]);
+    expect(await nextLaunch.services.files.list('attachments')).toEqual([attachments[0].filePath]);
+  });
+
+  it('removes the draft when the changes are undone', async () => {
+    await session.updateDraft(content);
+    await session.updateDraft(blankContent);
+    expect(await listDrafts(context)).toEqual([]);
+  });
+
+  it('stores no draft during or after its save', async () => {
+    await session.updateDraft(content);
+    await Promise.all([session.save(content), session.updateDraft(content)]);
+    await session.updateDraft(content);
+    expect(await listDrafts(context)).toEqual([]);
+  });
+
+  it('makes one record of two simultaneous saves', async () => {
+    await Promise.all([session.save(content), session.save(content)]);
+    expect(await listTitles(context)).toEqual(['Plans']);
+  });
+});
+
+it('continues the draft when its record is edited', async () => {
+  const { id } = await createRecord(context, { title: 'Plans' });
+  const start = await startRecordEdit(context, id);
+  await new EditSession(context, start).updateDraft({ ...start.edit.content, title: 'Draft' });
+  expect((await startRecordEdit(context, id)).edit.content.title).toBe('Draft');
+});
+
+it('saves as a new record, with its files, after PC Link deleted the original', async () => {
+  const { id } = await createRecord(context, { attachments: [await createAttachment(context)] });
+  const start = await startRecordEdit(context, id);
+  const session = new EditSession(context, start);
+  const content = { ...start.edit.content, title: 'Mine' };
+  await session.updateDraft(content);
+  await deleteRecord(context, id, { shouldKeepDraft: true });
+
+  const copy = await session.detachAsCopy(content);
+  await session.save(copy);
+  expect(await listTitles(context)).toEqual(['Mine']);
+  expect(await context.services.files.list('attachments')).toEqual([copy.attachments[0].filePath]);
+});
+
+it('starts a record on the given day at the current time of day', () => {
+  const { eventAt } = startNewRecord(context, 'memo', '2027-05-01').edit.content;
+  expect(new Date(eventAt)).toEqual(new Date(2027, 4, 1, 10));
+});
+
+it('duplicates to now, with the same duration, no reminder and unticked rows', async () => {
+  const { id } = await createRecord(context, {
+    type: 'schedule',
+    eventAt: getTimeFromNow(context, 2 * DAY_MS),
+    endAt: getTimeFromNow(context, 3 * DAY_MS),
+    reminderOffsetMin: 10,
+    checklistItems: [{ id: 'tent', text: 'tent', done: true }],
+  });
+  expect((await startDuplicate(context, id)).edit.content).toMatchObject({
+    eventAt: getTimeFromNow(context, 0),
+    endAt: getTimeFromNow(context, DAY_MS),
+    reminderOffsetMin: null,
+    checklistItems: [{ text: 'tent', done: false }],
+  });
+});
