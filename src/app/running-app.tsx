@@ -4,8 +4,6 @@ import { AppLockGate } from '@/components/containers/app-lock-gate';
 import { Toast } from '@/components/containers/toast';
 import { AppLockContext } from '@/hooks/use-app-lock';
 import type { AppLock } from '@/lib/app-lock/app-lock';
-import { removeOrphanFiles } from '@/lib/attachments/attachment-files';
-import { logError } from '@/lib/log-error';
 import { watchTimeChanges } from '@/lib/records/time-changes';
 import { startReminderSync } from '@/lib/reminders/reminder-sync';
 import { useAppContext } from '@/store/app-context-provider';
@@ -29,9 +27,6 @@ export function RunningApp({ appLock }: RunningAppProps): ReactElement {
   useEffect(() => watchTimeChanges(context), [context]);
   useEffect(() => startReminderSync(context).stop, [context]);
   useEffect(() => appLock.start(), [appLock]);
-  useEffect(() => {
-    removeOrphanFiles(context).catch((error: unknown) => logError('orphan file removal', error));
-  }, [context]);
 
   return (
     <ThemeProvider theme={theme} fontStep={fontStep}>

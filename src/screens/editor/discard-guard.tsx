@@ -11,15 +11,17 @@ import type { RecordContent } from '@/lib/records/types';
 interface DiscardGuardProps {
   session: EditSession;
   content: RecordContent;
+  /** A recording or photos are on their way into `content`. */
+  isAttaching: boolean;
 }
 
 /** Asks before unsaved changes are left: by the close button, Android's Back or iOS's swipe. */
-export function DiscardGuard({ session, content }: DiscardGuardProps): ReactElement {
+export function DiscardGuard({ session, content, isAttaching }: DiscardGuardProps): ReactElement {
   const navigation = useAppNavigation();
   const reportFailure = useReportFailure();
   const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
   const confirmedAction = useRef<NavigationAction | null>(null);
-  const hasChanges = session.hasChanges(content);
+  const hasChanges = isAttaching || session.hasChanges(content);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (session.isEnded) navigation.dispatch(action);

@@ -72,7 +72,14 @@ export function EditorForm({ start, onSaved }: EditorFormProps): ReactElement {
       title={
         <View style={styles.title}>
           <TypeBadge type={content.type} />
-          <ThemedText role="heading" variant="title" style={styles.titleText}>
+          <ThemedText
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1}
+            style={styles.titleText}
+          >
             {TYPE_NAMES[content.type]}
           </ThemedText>
         </View>
@@ -133,7 +140,7 @@ export function EditorForm({ start, onSaved }: EditorFormProps): ReactElement {
           onCancel={() => save.answerSeal(false)}
         />
       )}
-      <DiscardGuard session={session} content={content} />
+      <DiscardGuard session={session} content={content} isAttaching={attachments.isBusy} />
     </Screen>
   );
 }
