@@ -26,13 +26,13 @@ function padNumber(value: number): string {
 
 const MINUTE_OPTIONS = Array.from({ length: MINUTES_PER_HOUR / MINUTE_INTERVAL }, (_, index) => {
   const value = index * MINUTE_INTERVAL;
-  return { value, text: `:${padNumber(value)}`, label: `Minute ${value}` };
+  return { value, text: padNumber(value), label: `Minute ${padNumber(value)}` };
 });
 
 const ALL_HOUR_OPTIONS = Array.from({ length: 2 * HOURS_PER_PERIOD }, (_, value) => ({
   value,
   text: padNumber(value),
-  label: `Hour ${value}`,
+  label: `Hour ${padNumber(value)}`,
 }));
 
 function listPeriodHours(periodStart: number) {
@@ -90,7 +90,7 @@ export function TimeChooser({ time, uses24HourClock, onChange }: TimeChooserProp
           Minute
         </ThemedText>
         <IconButton icon="remove" label="One minute earlier" onPress={() => stepMinute(-1)} />
-        <CellText>:{padNumber(time.minute)}</CellText>
+        <CellText>{padNumber(time.minute)}</CellText>
         <IconButton icon="add" label="One minute later" onPress={() => stepMinute(1)} />
       </View>
       <OptionGrid

@@ -11,6 +11,7 @@ import { ThemedText } from '@/components/primitives/themed-text';
 import { Touchable } from '@/components/primitives/touchable';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/theme';
 import { useDateFormatter, useUses24HourClock } from '@/hooks/use-dates';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { useTheme } from '@/hooks/use-theme';
 import { getMonthOfDay } from '@/lib/calendar/months';
 import { toDayKey } from '@/lib/dates/local-days';
@@ -20,7 +21,9 @@ import type { TimeShortcut } from '@/lib/dates/time-shortcuts';
 import { DateChooser } from './date-chooser';
 
 // Fits the taller page, so the sheet keeps its height when the page changes.
-const PAGE_MIN_HEIGHT = 340;
+const PAGE_MIN_HEIGHT = 352;
+// Larger text needs the icons' room.
+const MAX_TEXT_SCALE_WITH_ICONS = 1.2;
 
 interface PageTabProps {
   name: string;
@@ -32,6 +35,7 @@ interface PageTabProps {
 
 function PageTab({ name, icon, valueText, isSelected, onPress }: PageTabProps): ReactElement {
   const { colors } = useTheme();
+  const hasIcon = useTextScale() <= MAX_TEXT_SCALE_WITH_ICONS;
   const color = isSelected ? 'onAccent' : 'textPrimary';
   return (
     <Touchable
@@ -41,7 +45,7 @@ function PageTab({ name, icon, valueText, isSelected, onPress }: PageTabProps): 
       onPress={onPress}
       style={[styles.tab, isSelected && { backgroundColor: colors.accent }]}
     >
-      <Icon name={icon} size={18} color={colors[color]} />
+      {hasIcon && <Icon name={icon} size={18} color={colors[color]} />}
       <ThemedText variant="itemTitle" color={color} style={styles.tabText}>
         {valueText}
       </ThemedText>
@@ -128,7 +132,7 @@ interface DateTimeSheetProps {
   /** Adds a button that removes an optional time. */
   onClear?(): void;
   clearLabel?: string;
-  /** Called on dismissal, and also after `onConfirm` and `onClear`. */
+  /** Reports a dismissal. The caller also hides the sheet in `onConfirm` and `onClear`. */
   onClose(): void;
 }
 
@@ -150,16 +154,6 @@ export function DateTimeSheet({
     if (isVisible) setDraftValue(value);
   }
 
-  function confirmDraft(): void {
-    onConfirm(draftValue);
-    onClose();
-  }
-
-  function clearValue(): void {
-    onClear?.();
-    onClose();
-  }
-
   return (
     <Sheet
       title={title}
@@ -171,11 +165,11 @@ export function DateTimeSheet({
             <Button
               label={clearLabel}
               variant="secondary"
-              onPress={clearValue}
+              onPress={() => onClear()}
               style={styles.clear}
             />
           )}
-          <Button label="Done" onPress={confirmDraft} style={styles.done} />
+          <Button label="Done" onPress={() => onConfirm(draftValue)} style={styles.done} />
         </View>
       }
     >

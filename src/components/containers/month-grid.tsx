@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CellText } from '@/components/primitives/cell-text';
 import { Touchable } from '@/components/primitives/touchable';
-import { MIN_TOUCH_SIZE, radii, spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useDateFormatter, useFirstWeekday, useToday } from '@/hooks/use-dates';
 import { useTheme } from '@/hooks/use-theme';
 import type { DaySummaries } from '@/lib/calendar/day-summaries';
@@ -19,6 +19,7 @@ import { formatCount } from '@/lib/format-quantity';
 import type { RecordType } from '@/lib/records/types';
 
 const MAX_WEEK_COUNT = 6;
+const MIN_WEEK_HEIGHT = 47;
 const MAX_WIDE_DOT_COUNT = 4;
 const DOT_SIZE = 6;
 
@@ -125,12 +126,12 @@ export function MonthGrid({
 const styles = StyleSheet.create({
   weekdays: { flexDirection: 'row', paddingBottom: spacing.xs },
   weekday: { flex: 1 },
-  weeks: { height: MAX_WEEK_COUNT * MIN_TOUCH_SIZE },
+  weeks: { height: MAX_WEEK_COUNT * MIN_WEEK_HEIGHT },
   week: { flex: 1, flexDirection: 'row' },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  cell: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
   number: {
     width: 34,
-    height: 34,
+    height: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.md,

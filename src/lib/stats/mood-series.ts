@@ -5,15 +5,13 @@ import type { DayActivity } from './recent-days';
 export interface MoodPoint {
   dayIndex: number;
   averageMood: number;
-  /** False after a day without a mood, where the chart's line has a gap. */
-  isConnected: boolean;
 }
 
+/** A day without a mood has no point, which leaves a gap in the chart. */
 export function listMoodPoints(activities: DayActivity[]): MoodPoint[] {
-  return activities.flatMap(({ averageMood }, dayIndex) => {
-    const isConnected = (activities[dayIndex - 1]?.averageMood ?? null) !== null;
-    return averageMood === null ? [] : [{ dayIndex, averageMood, isConnected }];
-  });
+  return activities.flatMap(({ averageMood }, dayIndex) =>
+    averageMood === null ? [] : [{ dayIndex, averageMood }],
+  );
 }
 
 /** Returns the mood nearest to the mean of the days, or null without any. */

@@ -59,8 +59,7 @@ export function AgendaList({
         return (
           <AxisRow marker={null} markerOffset={spacing.xs}>
             <Chip
-              label="Show more"
-              detail={`${formatNumber(row.hiddenCount)} left`}
+              label={`Show more · ${formatNumber(row.hiddenCount)} left`}
               onPress={() => onShowMore(row.sectionName)}
               style={styles.more}
             />
@@ -71,7 +70,7 @@ export function AgendaList({
           <AxisRow marker={null} markerOffset={spacing.xs}>
             <View style={styles.empty}>
               <ThemedText variant="handwriting" color="textSecondary">
-                Nothing on this day — tap + to add something.
+                Nothing here — tap + to add a record.
               </ThemedText>
             </View>
           </AxisRow>

@@ -23,19 +23,15 @@ export function MonthTitle({ month, onPress }: MonthTitleProps): ReactElement {
   const { colors } = useTheme();
   const formatter = useDateFormatter();
   const scaledWidth = useWindowDimensions().width / useTextScale();
-  const time = getMonthTime(month);
-  const longTitle = formatter.format(time, { month: 'long', year: 'numeric' });
-  const title =
-    scaledWidth >= MIN_LONG_NAME_WIDTH
-      ? longTitle
-      : formatter.format(time, { month: 'short', year: 'numeric' });
+  const monthForm = scaledWidth >= MIN_LONG_NAME_WIDTH ? 'long' : 'short';
+  const title = formatter.format(getMonthTime(month), { month: monthForm, year: 'numeric' });
   // The locale decides where the year stands, and may write it in other digits.
   const year = String(getYear(month));
   const [textBefore, textAfter] = title.split(year);
 
   return (
     <Touchable
-      aria-label={`${longTitle}, choose month and year`}
+      aria-label={`${title}, choose month and year`}
       onPress={onPress}
       style={styles.title}
     >
@@ -47,12 +43,18 @@ export function MonthTitle({ month, onPress }: MonthTitleProps): ReactElement {
         {textAfter !== undefined && <Text style={{ color: colors.textSecondary }}>{year}</Text>}
         {textAfter}
       </ThemedText>
-      <Icon name="chevron-down" size={16} />
+      <Icon name="chevron-down" size={14} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  title: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs / 2,
+    marginRight: -spacing.xs,
+  },
   text: { flexShrink: 1 },
 });

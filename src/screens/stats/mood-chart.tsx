@@ -16,6 +16,7 @@ import { MonthLabels } from './month-labels';
 const ROW_HEIGHT = 30;
 const FACE_SIZE = 20;
 const DOT_SIZE = 5;
+const BAR_FRACTION = 0.7;
 const CHART_HEIGHT = MOODS.length * ROW_HEIGHT;
 
 function getY(mood: number): number {
@@ -30,12 +31,7 @@ interface MoodChartProps {
 export function MoodChart({ days, points }: MoodChartProps): ReactElement {
   const { colors, typeColors } = useTheme();
   const formatter = useDateFormatter();
-  const [width, setWidth] = useState(0);
-
-  function formatPosition({ dayIndex, averageMood }: MoodPoint): string {
-    const x = DOT_SIZE / 2 + (dayIndex / (days.length - 1)) * (width - DOT_SIZE);
-    return `${x} ${getY(averageMood)}`;
-  }
+  const [width, setWidth] = useState(DOT_SIZE);
 
   function describePoint(point: MoodPoint): string {
     const day = formatter.formatDay(days[point.dayIndex]!);
@@ -43,11 +39,14 @@ export function MoodChart({ days, points }: MoodChartProps): ReactElement {
   }
 
   const gridPath = MOODS.map((mood) => `M0 ${getY(mood)}H${width}`).join('');
-  const linePath = points
-    .map((point) => `${point.isConnected ? 'L' : 'M'}${formatPosition(point)}`)
-    .join('');
+  const dayWidth = (width - DOT_SIZE) / days.length;
+  const tops = points.map(
+    ({ dayIndex, averageMood }) =>
+      `M${DOT_SIZE / 2 + (dayIndex + 0.5) * dayWidth} ${getY(averageMood)}`,
+  );
+  const barPath = tops.map((top) => `${top}V${CHART_HEIGHT - DOT_SIZE / 2}`).join('');
   // A very short line with round caps draws a dot, so all dots are one native view.
-  const dotPath = points.map((point) => `M${formatPosition(point)}h0.01`).join('');
+  const dotPath = tops.map((top) => `${top}h0.01`).join('');
 
   return (
     <View
@@ -65,12 +64,11 @@ export function MoodChart({ days, points }: MoodChartProps): ReactElement {
         <Svg width="100%" height={CHART_HEIGHT} fill="none">
           <Path d={gridPath} stroke={colors.controlBackground} />
           <Path
-            testID="mood-line"
-            d={linePath}
+            d={barPath}
             stroke={typeColors.emotion.fill}
-            strokeOpacity={0.5}
-            strokeWidth={1.5}
-            strokeLinejoin="round"
+            strokeOpacity={0.3}
+            strokeWidth={dayWidth * BAR_FRACTION}
+            strokeLinecap="round"
           />
           <Path
             d={dotPath}
@@ -88,5 +86,5 @@ export function MoodChart({ days, points }: MoodChartProps): ReactElement {
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: spacing.sm },
   faces: { height: CHART_HEIGHT, flexDirection: 'column-reverse', justifyContent: 'space-around' },
-  plot: { flex: 1 },
+  plot: { flex: 1, gap: spacing.xs },
 });

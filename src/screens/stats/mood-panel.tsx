@@ -27,7 +27,7 @@ function EmptyMood(): ReactElement {
         ))}
       </View>
       <ThemedText variant="handwriting" color="textSecondary" style={styles.note}>
-        No moods in these weeks. How does today feel?
+        No moods in these weeks.{'\n'}How does today feel?
       </ThemedText>
       <Button
         label="Log a mood"

@@ -50,7 +50,7 @@ export function TypePanel({ typeCounts }: TypePanelProps): ReactElement {
     return (
       <Touchable
         key={type}
-        aria-label={`${TYPE_NAMES[type]}, ${formatCount(recordCount, 'record')}, ${share}`}
+        aria-label={`${TYPE_NAMES[type]}, ${formatNumber(recordCount)}, ${share} of all records`}
         accessibilityHint="Shows these records in the Timeline"
         onPress={() => showTimeline({ type })}
         style={styles.item}
