@@ -70,7 +70,7 @@ test('imports a Google Keep zip and names what it skips', async ({ app, page }) 
   });
   await chooseFile(app, page, file);
 
-  await app.getButton('1 note in the trash').click();
+  await app.getRow('1 note in the trash').click();
   await expect(page.getByText('Old.json')).toBeVisible();
   await finishImport(app);
 

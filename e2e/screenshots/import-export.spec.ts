@@ -51,9 +51,9 @@ test('Import', async ({ app, page, captureScene }) => {
   await expect(page.getByText('414 memos')).toBeVisible();
   await captureScene('import-preview');
 
-  await app.getButton('2 kinds of detail').click();
-  await app.getButton('1 video or document').click();
-  await app.getButton('1 empty entry').scrollIntoViewIfNeeded();
+  await app.getRow('2 extra fields').click();
+  await app.getRow('1 video or document').click();
+  await app.getRow('1 empty entry').scrollIntoViewIfNeeded();
   await captureScene('import-skipped');
 
   await app.configure({ sqlFault: { mode: 'stall', pattern: 'INSERT INTO records' } });

@@ -41,10 +41,10 @@ export interface ImportPreview extends ContentCounts {
   noticeGroups: NoticeGroup[];
 }
 
-export function countContent(records: { attachments: { kind: string }[] }[]): ContentCounts {
-  const kinds = records.flatMap((record) => record.attachments.map(({ kind }) => kind));
-  const photoCount = kinds.filter((kind) => kind === 'photo').length;
-  return { recordCount: records.length, photoCount, audioCount: kinds.length - photoCount };
+/** `attachments` are those that have a file: a placeholder is not counted. */
+export function countContent(recordCount: number, attachments: { kind: string }[]): ContentCounts {
+  const photoCount = attachments.filter(({ kind }) => kind === 'photo').length;
+  return { recordCount, photoCount, audioCount: attachments.length - photoCount };
 }
 
 function getDateRange(records: PlannedRecord[]): ImportPreview['dateRange'] {
@@ -92,13 +92,14 @@ export function previewImport(
     const plan = await planRecords(content.entries, fileSizes, monitor);
     const { absent, deleted } = await compareRecords(database, plan.records);
     const records = [...absent, ...deleted];
-    const missingFileNotices = records
-      .flatMap((record) => record.attachments)
+    const attachments = records.flatMap((record) => record.attachments);
+    const presentAttachments = attachments.filter(({ sourcePath }) => fileSizes.has(sourcePath));
+    const missingFileNotices = attachments
       .filter(({ sourcePath }) => !fileSizes.has(sourcePath))
       .map(({ sourcePath }): ImportNotice => ({ reason: 'missingFile', sourceName: sourcePath }));
 
     return {
-      ...countContent(records),
+      ...countContent(records.length, presentAttachments),
       file,
       fileSize: source.size,
       isZip: source.isZip,

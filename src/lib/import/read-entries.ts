@@ -2,10 +2,11 @@ import { toIsoString } from '@/lib/dates/timestamps';
 import type { TransferMonitor } from '@/lib/transfer/transfer-monitor';
 
 import { ImportError, type ImportProblem } from './errors';
+import { createFileFinder } from './file-finder';
 import { MAX_IMPORT_RECORD_COUNT, MAX_TEXT_BYTES } from './limits';
 import { recognizeFormat } from './recognize-format';
 import { readText, type Source, type SourceFile } from './source-files';
-import { createFileFinder, getExtension, getFileName, removeExtension } from './source-paths';
+import { getExtension, getFileName, removeExtension } from './source-paths';
 import type { DateOrder, ImportEntry, ImportFormat, ImportNotice, NoticeReason } from './types';
 
 // These stop the import of a single file, but only skip one file of a zip.

@@ -107,6 +107,10 @@ export function runImport(
       'absent',
       'deleted',
     ]);
-    return { ...countContent([...absent, ...deleted]), unreadablePaths };
+    const addedRecords = [...absent, ...deleted];
+    const storedAttachments = addedRecords
+      .flatMap((record) => record.attachments)
+      .filter((attachment) => attachment.bytes > 0);
+    return { ...countContent(addedRecords.length, storedAttachments), unreadablePaths };
   });
 }

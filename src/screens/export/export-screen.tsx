@@ -43,7 +43,7 @@ export function ExportScreen(): ReactElement {
         <TransferHeading
           icon="share-outline"
           title="Take your records anywhere"
-          message="A zip with one Markdown file for each record, and its photos and voice memos."
+          message="An unencrypted zip with one Markdown file for each record, and its photos and voice memos."
         />
         <ContentTiles counts={counts} />
         <ExportNotes sealedCount={counts.sealedCount} />

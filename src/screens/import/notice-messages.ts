@@ -74,9 +74,9 @@ const NOTICE_TEXTS: Record<NoticeReason, NoticeText> = {
   },
   unusedField: {
     isSkipped: true,
-    singular: 'kind of detail',
-    plural: 'kinds of detail',
-    explanation: 'Daystrand has no field for these.',
+    singular: 'extra field',
+    plural: 'extra fields',
+    explanation: 'Records have no place for these details.',
   },
   missingFile: {
     isSkipped: false,

@@ -76,7 +76,10 @@ export function PreviewStep({
     );
   }
 
-  const days = new Set([dateRange.start, dateRange.end].map(formatter.formatDate));
+  // A long range wraps between its dates, not inside one.
+  const days = new Set(
+    [dateRange.start, dateRange.end].map((time) => formatter.formatDate(time).replace(/ /g, '\u00A0')),
+  );
   return (
     <TransferScreen
       title="Import"

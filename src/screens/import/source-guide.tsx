@@ -18,7 +18,7 @@ export function SourceGuide(): ReactElement {
         <DetailRow
           icon="book-outline"
           title={FORMAT_NAMES.dayOne}
-          description="The JSON export, as a zip for photos"
+          description="The JSON export, or its zip with photos"
         />
         <DetailRow icon="happy-outline" title={FORMAT_NAMES.daylio} description="The CSV export" />
         <DetailRow

@@ -110,6 +110,14 @@ describe('Markdown import', () => {
     expect(records[0]?.body).toBe('---\nA quote\n---\nWet.');
   });
 
+  it('keeps a field that is nested too deeply to parse as text', async () => {
+    const field = `list: ${'['.repeat(50_000)}`;
+
+    const { records } = await importNote(`---\ntitle: Walk\n${field}\n---\nWet.`);
+
+    expect(records).toMatchObject([{ title: 'Walk', body: `${field}\nWet.` }]);
+  });
+
   it('treats a text file as plain text', async () => {
     const { records } = await importNote('2*3*4', 'sums.txt');
 
@@ -130,6 +138,14 @@ describe('Markdown import', () => {
     );
 
     expect(records).toMatchObject([{ body: 'Wet.', attachments: [{ kind: 'photo', width: 30 }] }]);
+  });
+
+  it('finds an image in another directory that is named like its note', async () => {
+    const { records } = await importFile(
+      createZip({ 'Walk.md': '![[Walk.jpg]]', 'images/Walk.jpg': await createTestImage(30, 20) }),
+    );
+
+    expect(records[0]?.attachments).toMatchObject([{ width: 30 }]);
   });
 
   it.each(['![](https://example.org/a.jpg)', '`![](a.jpg)`', '```\n![](a.jpg)\n```'])(

@@ -56,7 +56,7 @@ const PUNCTUATION_ESCAPE = new RegExp(
     // The escapes that Markdown needs: a list marker, `!` before a link, `(` after `]`, `\` itself.
     /(^[ \t]*(?:\d+\\[.)](?=\s)|\\[-+])|\\!(?=\[)|(?<!\\)\]\\\(|\\\\)/.source,
     /\\([-.,:;!?()+{}'"/])/.source,
-    /(?<=[\p{L}\p{N}])\\(_)(?=[\p{L}\p{N}])/u.source,
+    String.raw`(?<=[\p{L}\p{N}])\\(_)(?=[\p{L}\p{N}])`,
   ].join('|'),
   'gmu',
 );

@@ -2,6 +2,9 @@ import { isMap, parseDocument } from 'yaml';
 
 // The YAML parser runs in one piece on the UI thread. A longer block is treated as text.
 const MAX_FRONT_MATTER_LENGTH = 2_000_000;
+// It also recurses once per level of nesting. These two bound the depth.
+const MAX_LINE_LENGTH = 1000;
+const MAX_BRACKET_COUNT = 500;
 const FRONT_MATTER = /^\s*---[ \t]*\n((?:[^\n]*\n)*?)(?:---|\.\.\.)[ \t]*(?:\n|$)/;
 const FIELD_START = /^(?=[^\s#:-][^:\n]*:)/m;
 // YAML would drop the rest of `title: Day #3` or `tags: #walk` as a comment.
@@ -23,6 +26,8 @@ export interface MarkdownFile {
 
 /** Returns null unless `source` is a valid YAML mapping. */
 function parseMapping(source: string): [key: string, value: unknown][] | null {
+  if (source.split('\n').some((line) => line.length > MAX_LINE_LENGTH)) return null;
+  if (source.split(/[[{]/).length > MAX_BRACKET_COUNT) return null;
   const document = parseDocument(source, {
     schema: 'failsafe',
     uniqueKeys: false,

@@ -3,7 +3,7 @@ const INLINE_SYNTAX = [
   /\\(?=[!-/:-@[-`{-~]|$)/, // an escape or a hard break
   /`/,
   /(?<! )\*|\*(?! )/,
-  /(?<![\p{L}\p{N}])_|_(?![\p{L}\p{N}])/u,
+  new RegExp(String.raw`(?<![\p{L}\p{N}])_|_(?![\p{L}\p{N}])`, 'u'),
   /~(?=~)|(?<=~)~/,
   /\](?=[(:])/, // a link or a link definition
   /<(?=[^\s<>]+>)/, // an autolink
