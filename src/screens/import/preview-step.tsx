@@ -78,7 +78,9 @@ export function PreviewStep({
 
   // A long range wraps between its dates, not inside one.
   const days = new Set(
-    [dateRange.start, dateRange.end].map((time) => formatter.formatDate(time).replace(/ /g, '\u00A0')),
+    [dateRange.start, dateRange.end].map((time) =>
+      formatter.formatDate(time).replace(/ /g, '\u00A0'),
+    ),
   );
   return (
     <TransferScreen
