@@ -28,7 +28,7 @@ export interface ApiOpenRecord extends Omit<OpenRecord, 'attachments'> {
 
 export type ApiRecord = ApiOpenRecord | SealedRecord;
 
-export interface ApiOpenRecordCard extends Omit<OpenRecordCard, 'thumbnails'> {
+interface ApiOpenRecordCard extends Omit<OpenRecordCard, 'thumbnails'> {
   /** The first three photos. */
   thumbnails: { id: string }[];
 }
