@@ -6,16 +6,17 @@ test('Acceptance check 12: every tab redraws dark with larger text', async ({ ap
   await page.getByRole('radio', { name: 'Dark' }).click();
   await page.getByRole('radio', { name: 'Text size 5' }).click();
 
-  for (const [tab, title] of [
-    ['Timeline', 'Timeline'],
-    ['Calendar', 'March'],
-    ['Stats', 'Stats'],
-    ['Settings', 'Settings'],
+  // At step 2 the tab titles are 28 pixels and the Calendar's button text is 14.
+  for (const [tab, text, fontSize] of [
+    ['Timeline', 'Timeline', '39px'],
+    ['Calendar', 'Today', '20px'],
+    ['Stats', 'Stats', '39px'],
+    ['Settings', 'Settings', '39px'],
   ] as const) {
     await app.openTab(tab);
-    const heading = page.getByText(title).first();
+    const heading = page.getByText(text, { exact: true }).first();
     await expect(heading).toHaveCSS('color', 'rgb(233, 237, 243)');
-    await expect(heading).toHaveCSS('font-size', '39px');
+    await expect(heading).toHaveCSS('font-size', fontSize);
   }
 });
 

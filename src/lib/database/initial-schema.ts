@@ -122,10 +122,11 @@ CREATE TRIGGER count_deleted_label AFTER DELETE ON record_labels BEGIN
   DELETE FROM label_counts WHERE kind = old.kind AND name = old.name AND record_count = 0;
 END;
 
--- The default categories split words at combining marks, and drop emoji.
+-- search-terms.ts has already split the words, so only spaces may separate them here. The default
+-- categories would split at combining marks and drop emoji.
 CREATE VIRTUAL TABLE record_search_index USING fts5 (
   title, content,
-  tokenize = "unicode61 remove_diacritics 2 categories 'L* N* Co M* So'",
+  tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M* S* P* C*'",
   prefix = '1 2 3'
 );
 INSERT INTO record_search_index (record_search_index, rank) VALUES ('secure-delete', 1);

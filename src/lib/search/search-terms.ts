@@ -5,13 +5,13 @@ import { getBigrams, UNSPACED_RUN } from './unspaced-runs';
 const WORD_OR_SYMBOL = /[\p{L}\p{N}\p{Co}\p{M}]+|\p{So}/gu;
 const VARIATION_SELECTOR = /[\uFE00-\uFE0F]/g;
 
-/** The index's tokenizer removes Latin accents; compatibility forms and case are folded here. */
-function foldText(text: string): string {
-  return normalizeUnicode(text, 'NFKC').toLowerCase().replace(VARIATION_SELECTOR, '');
-}
-
-function splitWords(text: string): string[] {
-  return text.match(WORD_OR_SYMBOL) ?? [];
+/**
+ * Returns the words of `text`, separated by spaces, with compatibility forms and case folded.
+ * The index's tokenizer then removes Latin accents.
+ */
+function foldWords(text: string): string {
+  const foldedText = normalizeUnicode(text, 'NFKC').toLowerCase().replace(VARIATION_SELECTOR, '');
+  return foldedText.match(WORD_OR_SYMBOL)?.join(' ') ?? '';
 }
 
 /** Indexes `abc` as `ab bc c`, so that every character starts a term. */
@@ -23,7 +23,7 @@ function expandUnspacedRun(run: string): string {
 
 /** Returns the text to store in the search index. */
 export function toIndexedText(text: string): string {
-  return splitWords(foldText(text).replace(UNSPACED_RUN, expandUnspacedRun)).join(' ');
+  return foldWords(text).replace(UNSPACED_RUN, expandUnspacedRun);
 }
 
 /**
@@ -31,8 +31,9 @@ export function toIndexedText(text: string): string {
  * Each phrase is quoted and holds no punctuation, so no input is read as syntax.
  */
 export function toMatchExpression(query: string): string | null {
-  const text = foldText(query);
+  const text = foldWords(query);
   const runPhrases = (text.match(UNSPACED_RUN) ?? []).map((run) => getBigrams(run).join(' '));
-  const phrases = new Set([...runPhrases, ...splitWords(text.replace(UNSPACED_RUN, ' '))]);
+  const words = text.replace(UNSPACED_RUN, ' ').match(/\S+/g) ?? [];
+  const phrases = new Set([...runPhrases, ...words]);
   return phrases.size === 0 ? null : [...phrases].map((phrase) => `"${phrase}"*`).join(' ');
 }

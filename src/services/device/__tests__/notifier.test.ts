@@ -58,6 +58,11 @@ describe('scheduling', () => {
     expect([notificationState.fireTimes.size, notificationState.deliveredIds.size]).toEqual([0, 0]);
   });
 
+  it('lists a delivered notification by its record id', async () => {
+    notificationState.deliveredIds.add('record-1');
+    expect(await notifier.listDeliveredIds()).toEqual(['record-1']);
+  });
+
   it('shows a banner with sound in the foreground', async () => {
     const [{ handleNotification }] = setNotificationHandler.mock.lastCall;
     expect(await handleNotification()).toMatchObject({

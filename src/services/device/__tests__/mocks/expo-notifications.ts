@@ -77,3 +77,6 @@ export function tapNotification(identifier: string): void {
 beforeEach(() => {
   Object.assign(notificationState, createInitialState());
 });
+
+export const getPresentedNotificationsAsync = async () =>
+  [...notificationState.deliveredIds].map((identifier) => ({ request: { identifier } }));
