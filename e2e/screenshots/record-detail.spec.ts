@@ -153,7 +153,7 @@ test('Record Detail: deleted', async ({ app, page, captureScene }) => {
 
 test('Record Detail: attachments', async ({ app, page, captureScene }) => {
   await app.open({ sample: 'demo' });
-  await app.getField('Search').or(page.getByRole('searchbox')).fill('River path');
+  await app.getField('Search').fill('River path');
   await showRecord(page, 'River path, early');
   await expect(app.getButton('Play recording')).toBeVisible();
   await captureScene('detail-attachments');

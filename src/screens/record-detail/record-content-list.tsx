@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChecklistProgress } from '@/components/composites/checklist-progress';
 import { PhotoGrid } from '@/components/containers/photo-grid';
 import { VoicePlayer } from '@/components/containers/voice-player';
+import { ListCell } from '@/components/primitives/list-cell';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import type { OpenRecord } from '@/lib/records/types';
 
@@ -31,6 +32,7 @@ export function RecordContentList({ record }: RecordContentListProps): ReactElem
       data={buildDetailRows(record)}
       keyExtractor={(row) => row.key}
       getItemType={getRowType}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => <DetailRowView row={item} record={record} ticks={ticks} />}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{

@@ -57,6 +57,17 @@ describe('buildMarkdownBlocks', () => {
     expect(getGutterTypes(body)).toEqual(expectedTypes);
   });
 
+  it('continues a quote over at most 20 lines without a marker', () => {
+    const [quote, paragraph] = buildMarkdownBlocks(`> a${'\nb'.repeat(20)}\nc`);
+    expect([quote?.gutters.length, paragraph?.gutters.length]).toEqual([1, 0]);
+  });
+
+  it('shows an image in a table cell as a link', () => {
+    const [table] = buildMarkdownBlocks('|![Boat](https://example.org/a.png)|\n|-|');
+    const tokenTypes = getTokens(table as MarkdownBlock).map((token) => token.type);
+    expect(tokenTypes).toEqual(['link_open', 'text', 'link_close']);
+  });
+
   it('numbers a list from its first number', () => {
     expect(buildMarkdownBlocks('3. a\n3. b').map((block) => block.gutters)).toEqual([
       [{ type: 'number', text: '3.' }],
