@@ -87,13 +87,13 @@ test('leads back from the header indicator, which ends with the server', async (
   await openPcLinkScreen(app);
   await turnOnPcLink(page);
   await app.getButton('Back').click();
-  await expect(app.getButton('PC Link')).toContainText('On');
+  await expect(app.getRow('PC Link')).toContainText('On');
 
   await app.getButton('PC Link is on').click();
   await getPcLinkSwitch(page).click();
   await app.getButton('Back').click();
 
-  await expect(app.getButton('PC Link')).toContainText('Off');
+  await expect(app.getRow('PC Link')).toContainText('Off');
   await expect(app.getButton('PC Link is on')).toBeHidden();
 });
 

@@ -8,7 +8,7 @@ export function getPcLinkSwitch(phonePage: Page): Locator {
 
 export async function openPcLinkScreen(app: AppDriver): Promise<void> {
   await app.openTab('Settings');
-  await app.getButton('PC Link').click();
+  await app.getRow('PC Link').click();
 }
 
 /** Starts from the PC Link screen, and returns what it then shows. */
