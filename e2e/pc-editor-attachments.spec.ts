@@ -114,6 +114,7 @@ test('plays a voice memo from the chosen position', async ({ pc, page }) => {
 
 test('says when a voice memo cannot be played', async ({ pc, page }) => {
   const voiceMemo = await storeVoiceMemo(pc.phone, 5);
+  await pc.phone.services.files.remove(voiceMemo.filePath);
   await pc.phone.services.files.writeBytes(voiceMemo.filePath, Uint8Array.of(1, 2, 3));
   await pc.openRecord({ attachments: [voiceMemo] });
   await pc.getButton('Play').click();

@@ -75,3 +75,9 @@ test('edits and previews a body of 100,000 characters', async ({ pc, page }) => 
   await pc.save();
   expect((await pc.getStoredRecord()).body).toBe(`Start${body}`);
 });
+
+test('the preview of a long body follows the cursor to its end', async ({ pc, page }) => {
+  await pc.openRecord({ body: `${'A paragraph.\n\n'.repeat(1000)}The last line.` });
+  await page.keyboard.press('ControlOrMeta+End');
+  await expect(pc.preview.getByText('The last line.')).toBeInViewport();
+});

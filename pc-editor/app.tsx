@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ErrorBoundary } from './components/error-boundary';
 import { useWindowEvent } from './hooks/use-window-event';
 import { PinScreen } from './session/pin-screen';
 import { selectHasUnsavedChanges } from './store/selectors';
@@ -21,5 +22,5 @@ export function App(): ReactElement {
   useWindowEvent('dragover', preventFileNavigation);
   useWindowEvent('drop', preventFileNavigation);
 
-  return isSignedIn ? <Workspace /> : <PinScreen />;
+  return <ErrorBoundary>{isSignedIn ? <Workspace /> : <PinScreen />}</ErrorBoundary>;
 }

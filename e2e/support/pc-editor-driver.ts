@@ -77,6 +77,8 @@ export class PcEditorDriver {
       this.phone,
       records.map((fields) => completeRecord(this.phone, fields)),
     );
+    // Seeding emits no change, and the timer for the next capsule release starts from one.
+    this.phone.changes.emit({ cause: 'time' });
     await this.page.goto(this.link.url);
     await this.submitPin();
     await expect(this.searchField).toBeVisible();

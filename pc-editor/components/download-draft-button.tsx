@@ -3,8 +3,8 @@ import { useStore } from 'react-redux';
 
 import type { RecordContent } from '@/lib/records/types';
 
-import { selectDraft } from '../store/selectors';
-import type { PageState } from '../store/store';
+import { selectDraft, selectHasUnsavedChanges } from '../store/selectors';
+import { usePageSelector, type PageState } from '../store/store';
 import { Button } from './button';
 
 const FILE_NAME = 'daystrand-unsaved.md';
@@ -15,8 +15,9 @@ export function formatAsMarkdown({ title, checklistItems, body }: RecordContent)
 }
 
 /** The way out for typed text when the phone does not come back at this address. */
-export function DownloadDraftButton(): ReactElement {
+export function DownloadDraftButton(): ReactElement | null {
   const store = useStore<PageState>();
+  const hasUnsavedChanges = usePageSelector(selectHasUnsavedChanges);
 
   function downloadDraft(): void {
     const draft = selectDraft(store.getState());
@@ -29,5 +30,6 @@ export function DownloadDraftButton(): ReactElement {
     URL.revokeObjectURL(link.href);
   }
 
+  if (!hasUnsavedChanges) return null;
   return <Button onClick={downloadDraft}>Download my text</Button>;
 }

@@ -34,7 +34,7 @@ export function DateTimeField(props: DateTimeFieldProps): ReactElement {
     return isOnStartDay ? formatter.formatTime(time) : formatter.formatDateTime(time);
   }
 
-  const valueText = value === null ? 'No end' : formatValue(value);
+  const valueText = value === null ? 'No end time' : formatValue(value);
   return (
     <PopoverButton
       icon={icon}
@@ -96,7 +96,7 @@ function DateTimePanel({
             {shortcut.label}
           </Button>
         ))}
-        {onClear && value !== null && <Button onClick={onClear}>No end</Button>}
+        {onClear && value !== null && <Button onClick={onClear}>No end time</Button>}
       </div>
     </>
   );

@@ -15,11 +15,10 @@ interface SealDialogProps {
 export function SealDialog({ draft, releaseAt }: SealDialogProps): ReactElement {
   const dispatch = usePageDispatch();
   const formatter = usePageSelector(selectDateFormatter);
-  const releaseText = `${formatter.formatLongDate(releaseAt)} at ${formatter.formatTime(releaseAt)}`;
   return (
     <ConfirmDialog
-      title="Seal this capsule?"
-      message={`You won’t be able to read or edit it until ${releaseText}. Only its title stays visible.`}
+      title={`Seal until ${formatter.formatLongDate(releaseAt)}?`}
+      message={`It opens that day at ${formatter.formatTime(releaseAt)}. Until then you can’t read or edit it, only delete it.`}
       cancelLabel="Keep editing"
       onCancel={() => dispatch(updateDraft({ recordId: draft.recordId, dialog: null }))}
     >

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { getEventShortcuts, getReleaseShortcuts } from '@/lib/dates/time-shortcuts';
-import { toIsoString, toTimestamp } from '@/lib/dates/timestamps';
+import { toTimestamp } from '@/lib/dates/timestamps';
 import { REMINDER_NAMES } from '@/lib/records/display-names';
+import { moveEventTime } from '@/lib/records/record-content';
 import { REMINDER_OFFSETS_MIN, type RecordContent } from '@/lib/records/types';
 
 import { getErrorAttributes } from '../components/field-error';
@@ -21,13 +22,6 @@ export function TimeFields({ content, errors }: TimeFieldsProps): ReactElement {
   const dispatch = usePageDispatch();
   const { type, eventAt, endAt } = content;
 
-  function changeEventAt(nextEventAt: string): void {
-    // A schedule keeps its duration when its start moves.
-    const shiftMs = toTimestamp(nextEventAt) - toTimestamp(eventAt);
-    const nextEndAt = endAt && toIsoString(toTimestamp(endAt) + shiftMs);
-    dispatch(updateContent({ eventAt: nextEventAt, endAt: nextEndAt }));
-  }
-
   return (
     <>
       <DateTimeField
@@ -35,7 +29,7 @@ export function TimeFields({ content, errors }: TimeFieldsProps): ReactElement {
         icon="time-outline"
         value={eventAt}
         getShortcuts={getEventShortcuts}
-        onChange={changeEventAt}
+        onChange={(time) => dispatch(updateContent(moveEventTime(content, toTimestamp(time))))}
       />
       {type === 'schedule' && (
         <DateTimeField
@@ -77,8 +71,8 @@ export function TimeFields({ content, errors }: TimeFieldsProps): ReactElement {
 
 function getEndShortcuts(startTime: number): { label: string; value: number }[] {
   return [
-    { label: '30 min', value: startTime + 30 * 60_000 },
-    { label: '1 hour', value: startTime + 60 * 60_000 },
-    { label: '2 hours', value: startTime + 120 * 60_000 },
+    { label: 'After 30 min', value: startTime + 30 * 60_000 },
+    { label: 'After 1 hour', value: startTime + 60 * 60_000 },
+    { label: 'After 2 hours', value: startTime + 120 * 60_000 },
   ];
 }

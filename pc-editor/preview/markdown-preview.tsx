@@ -1,11 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 
 import { buildMarkdownBlocks } from '@/lib/markdown/blocks/build-blocks';
+import type { MarkdownBlock } from '@/lib/markdown/blocks/types';
 
+import { useIsInViewport } from '../hooks/use-is-in-viewport';
 import { PreviewBlock, type CheckboxChangeHandler } from './preview-block';
 
-// The browser skips the layout of each section that is out of view.
 const SECTION_BLOCK_COUNT = 25;
+const INITIALLY_MOUNTED_BLOCK_COUNT = 100;
 
 interface MarkdownPreviewProps {
   body: string;
@@ -21,12 +23,39 @@ export const MarkdownPreview = memo(function MarkdownPreview({
   const sections: ReactElement[] = [];
   for (let start = 0; start < blocks.length; start += SECTION_BLOCK_COUNT) {
     sections.push(
-      <div key={start} className="preview-section">
-        {blocks.slice(start, start + SECTION_BLOCK_COUNT).map((block, index) => (
-          <PreviewBlock key={index} block={block} onCheckboxChange={onCheckboxChange} />
-        ))}
-      </div>,
+      <PreviewSection
+        key={start}
+        blocks={blocks.slice(start, start + SECTION_BLOCK_COUNT)}
+        isInitiallyMounted={start < INITIALLY_MOUNTED_BLOCK_COUNT}
+        onCheckboxChange={onCheckboxChange}
+      />,
     );
   }
   return sections;
 });
+
+interface PreviewSectionProps {
+  blocks: MarkdownBlock[];
+  isInitiallyMounted: boolean;
+  onCheckboxChange: CheckboxChangeHandler;
+}
+
+/** A body can have over 10,000 blocks, so a section mounts its own when it is first in view. */
+function PreviewSection({
+  blocks,
+  isInitiallyMounted,
+  onCheckboxChange,
+}: PreviewSectionProps): ReactElement {
+  const [isInViewport, viewportRef] = useIsInViewport();
+  const [isMounted, setIsMounted] = useState(isInitiallyMounted);
+  if (isInViewport && !isMounted) setIsMounted(true);
+
+  return (
+    <div ref={viewportRef} className="preview-section">
+      {isMounted &&
+        blocks.map((block, index) => (
+          <PreviewBlock key={index} block={block} onCheckboxChange={onCheckboxChange} />
+        ))}
+    </div>
+  );
+}

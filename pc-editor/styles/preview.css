@@ -67,6 +67,10 @@
 .preview-section {
   content-visibility: auto;
   contain-intrinsic-size: auto 60rem;
+
+  &:empty {
+    height: 60rem;
+  }
 }
 
 .preview-block {

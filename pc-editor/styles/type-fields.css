@@ -6,6 +6,8 @@
     gap: var(--space-xs);
     padding-left: var(--space-sm);
     border-radius: var(--radius-md);
+    content-visibility: auto;
+    contain-intrinsic-size: auto var(--control-height);
 
     &:is(:hover, :focus-within, [data-dragged='true']) {
       background: var(--color-background);

@@ -82,7 +82,7 @@
   }
 }
 
-.connecting-screen {
+#root > .message-view {
   height: 100dvh;
 }
 

@@ -6,7 +6,6 @@ import { Spinner } from '../components/spinner';
 import { RecordPane } from '../editor/record-pane';
 import { closeRecord, openRecord } from '../store/editor-slice';
 import { createRecord } from '../store/save-thunks';
-import { selectHasUnsavedChanges } from '../store/selectors';
 import { signOut } from '../store/sign-out';
 import { usePageDispatch, usePageSelector } from '../store/store';
 import { TimelinePane } from '../timeline/timeline-pane';
@@ -20,7 +19,6 @@ import { usePhoneConnection } from './use-phone-connection';
 export function Workspace(): ReactElement {
   const dispatch = usePageDispatch();
   const recordId = usePageSelector((state) => state.editor.recordId);
-  const hasUnsavedChanges = usePageSelector(selectHasUnsavedChanges);
   const [dialog, setDialog] = useState<'newRecord' | 'shortcuts' | null>(null);
   const connectionState = usePhoneConnection();
   const { confirmDiscard, discardDialog } = useDiscardGuard();
@@ -34,7 +32,7 @@ export function Workspace(): ReactElement {
   // Dates depend on the phone's clock and locale, which come with the first status.
   if (connectionState === 'connecting') {
     return (
-      <main className="message-view connecting-screen">
+      <main className="message-view">
         <Spinner label="Connecting to your phone" />
       </main>
     );
@@ -48,7 +46,7 @@ export function Workspace(): ReactElement {
           tone="warning"
           message="Lost the connection to your phone. Open Daystrand there and turn on PC Link. This page reconnects by itself and keeps what you typed."
         >
-          {hasUnsavedChanges && <DownloadDraftButton />}
+          <DownloadDraftButton />
         </Banner>
       )}
       <TimelinePane
