@@ -1,3 +1,4 @@
+import type { AppDriver } from '../support/app-driver';
 import {
   addPhotos,
   choosePhotos,
@@ -17,13 +18,14 @@ import { expect, test } from '../support/scene-test';
 
 const FIELDS = { title: 'River path, early', body: 'Out before sunrise. Nobody else on the path.' };
 
-test.describe('in the Editor', () => {
-  test.beforeEach(async ({ app }) => {
-    await app.open();
-    await app.startRecord(FIELDS);
-  });
+async function openEditor(app: AppDriver): Promise<void> {
+  await app.open();
+  await app.startRecord(FIELDS);
+}
 
-  test('photos and a recording', async ({ page, captureScene }) => {
+test.describe('in the Editor', () => {
+  test('photos and a recording', async ({ app, page, captureScene }) => {
+    await openEditor(app);
     await addPhotos(page, await createPhotoFiles(2));
     await recordVoice(page, 2);
     await page.getByRole('slider').click({ position: { x: 60, y: 22 } });
@@ -31,6 +33,7 @@ test.describe('in the Editor', () => {
   });
 
   test('photo progress and limit', async ({ app, page, captureScene }) => {
+    await openEditor(app);
     const resumeDecoding = await stallPhotoDecoding(page, 3);
     await choosePhotos(page, await createPhotoFiles(10));
     await expect(page.getByText('Adding photo 4 of 10')).toBeVisible();
@@ -41,12 +44,14 @@ test.describe('in the Editor', () => {
     await captureScene('editor-photo-limit');
   });
 
-  test('unreadable photo', async ({ page, captureScene }) => {
+  test('unreadable photo', async ({ app, page, captureScene }) => {
+    await openEditor(app);
     await addPhotos(page, [await createPhotoFile(), UNREADABLE_PHOTO]);
     await captureScene('editor-photo-unreadable');
   });
 
   test('denied permissions', async ({ app, page, captureScene }) => {
+    await openEditor(app);
     await app.configure({ isCameraAllowed: false, isMicrophoneAllowed: false });
     await app.getButton('Take photo').click();
     await expect(page.getByText('allowed to use the camera')).toBeVisible();
@@ -57,6 +62,7 @@ test.describe('in the Editor', () => {
   });
 
   test('held recording', async ({ app, page, captureScene }) => {
+    await openEditor(app);
     await app.getButton('Record voice').hover();
     await page.mouse.down();
     await waitForRecordedSeconds(page, 2);
@@ -64,6 +70,7 @@ test.describe('in the Editor', () => {
   });
 
   test('hands-free recording up to the limit', async ({ app, page, captureScene }) => {
+    await openEditor(app);
     await startRecording(page, 2);
     await captureScene('editor-recording');
     await app.advanceClock(570_000);
@@ -76,8 +83,7 @@ test.describe('in the Editor', () => {
 
 for (const photoCount of [1, 2, 3, 4, 5, 10]) {
   test(`grid of ${photoCount}`, async ({ app, page, captureScene }) => {
-    await app.open();
-    await app.startRecord(FIELDS);
+    await openEditor(app);
     await addPhotos(page, await createPhotoFiles(photoCount));
     await app.saveRecord();
     await openRecordDetail(page, FIELDS.title);
@@ -87,8 +93,7 @@ for (const photoCount of [1, 2, 3, 4, 5, 10]) {
 }
 
 test('viewer', async ({ app, page, captureScene }) => {
-  await app.open();
-  await app.startRecord(FIELDS);
+  await openEditor(app);
   await addPhotos(page, await createPhotoFiles(3));
   await app.getButton('Photo 2 of 3').click();
   await expect(page.getByRole('img', { name: 'Photo 2 of 3' })).toBeVisible();

@@ -85,6 +85,12 @@ export function SeekBar({ positionSec, durationSec, onSeek }: SeekBarProps): Rea
 const styles = StyleSheet.create({
   // With large text, the time moves below the bar.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
-  touchArea: { flexGrow: 1, flexBasis: 96, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  touchArea: {
+    flexGrow: 1,
+    flexBasis: 96,
+    height: MIN_TOUCH_SIZE,
+    marginVertical: -spacing.sm,
+    justifyContent: 'center',
+  },
   thumb: { position: 'absolute', width: THUMB_SIZE, height: THUMB_SIZE, borderRadius: radii.pill },
 });

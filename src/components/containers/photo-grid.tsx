@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '@/components/primitives/touchable';
 import { spacing } from '@/constants/theme';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import type { AttachmentContent } from '@/lib/records/types';
 
-import { AttachmentImage } from './attachment-image';
+import { PhotoTile } from './photo-tile';
 
 const COLUMN_COUNT = 3;
 const GAP = spacing.xs + 2;
@@ -25,24 +23,19 @@ interface PhotoGridProps {
 
 /** A first row of one, two or three photos, chosen so that the rest fill rows of three. */
 export function PhotoGrid({ photos }: PhotoGridProps): ReactElement | null {
-  const navigation = useAppNavigation();
   const [firstPhoto] = photos;
   if (!firstPhoto) return null;
 
   const firstRowCount = photos.length % COLUMN_COUNT || COLUMN_COUNT;
-  const fullSizeCount = firstRowCount === 2 ? 2 : 1;
+  const largeTileCount = firstRowCount === 2 ? 2 : 1;
   const tiles = photos.map((photo, index) => (
-    <Touchable
+    <PhotoTile
       key={photo.id}
-      aria-label={`Photo ${index + 1} of ${photos.length}`}
-      onPress={() => navigation.navigate('PhotoViewer', { photos, initialIndex: index })}
+      photos={photos}
+      index={index}
+      isLarge={index < largeTileCount}
       style={styles.fill}
-    >
-      <AttachmentImage
-        path={index < fullSizeCount ? photo.filePath : (photo.thumbnailPath ?? photo.filePath)}
-        style={styles.fill}
-      />
-    </Touchable>
+    />
   ));
   const laterRows: ReactElement[][] = [];
   for (let index = firstRowCount; index < tiles.length; index += COLUMN_COUNT) {

@@ -54,6 +54,7 @@ export function useViewerGestures({
   const closeOffset = useSharedValue(0);
   const scale = useSharedValue(1);
   const dragMode = useSharedValue<'pan' | 'page' | 'close'>('page');
+  const dragOrigin = useSharedValue({ x: 0, y: 0 });
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
   const axes = [
@@ -115,9 +116,12 @@ export function useViewerGestures({
 
   const drag = Gesture.Pan()
     .averageTouches(true)
-    .onStart(({ velocityX, velocityY, numberOfPointers }) => {
+    .onBegin(({ x, y }) => dragOrigin.set({ x, y }))
+    .onStart(({ x, y, numberOfPointers }) => {
+      // The event's own translation starts at 0 on activation, so it has no direction yet.
+      const isVertical = Math.abs(y - dragOrigin.get().y) > Math.abs(x - dragOrigin.get().x);
       if (scale.get() > 1 || numberOfPointers > 1) dragMode.set('pan');
-      else dragMode.set(Math.abs(velocityY) > Math.abs(velocityX) ? 'close' : 'page');
+      else dragMode.set(isVertical ? 'close' : 'page');
     })
     .onChange(({ changeX, changeY }) => {
       if (scale.get() > 1) panBy([changeX, changeY]);

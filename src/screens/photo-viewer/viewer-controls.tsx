@@ -26,6 +26,7 @@ export function ViewerControls({
   const pill = { borderRadius: radii.pill, backgroundColor: colors.surface };
   return (
     <>
+      <View style={[styles.statusBarScrim, { height: top, backgroundColor: colors.background }]} />
       <IconButton
         icon="close"
         label="Close photo"
@@ -58,6 +59,7 @@ export function ViewerControls({
 }
 
 const styles = StyleSheet.create({
+  statusBarScrim: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0.7 },
   close: { position: 'absolute', left: SCREEN_MARGIN },
   paging: {
     position: 'absolute',

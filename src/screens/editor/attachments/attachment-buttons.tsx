@@ -48,6 +48,7 @@ export function AttachmentButtons({
         label="Record voice"
         color={isHeld ? 'onAccent' : 'textPrimary'}
         disabled={isDisabled || recordingMode === 'handsFree'}
+        cancelable={false}
         delayLongPress={HOLD_DELAY_MS}
         pressRetentionOffset={HOLD_RETENTION_OFFSET}
         onPress={() => attachments.startRecording('handsFree')}

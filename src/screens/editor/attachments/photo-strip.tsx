@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Keyboard, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AttachmentImage } from '@/components/containers/attachment-image';
+import { PhotoTile } from '@/components/containers/photo-tile';
 import { Icon } from '@/components/primitives/icon';
 import { ThemedText } from '@/components/primitives/themed-text';
 import { Touchable } from '@/components/primitives/touchable';
 import { MIN_TOUCH_SIZE, palettes, radii, spacing } from '@/constants/theme';
-import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTheme } from '@/hooks/use-theme';
 import { MAX_PHOTO_COUNT } from '@/lib/records/limits';
 import type { AttachmentContent } from '@/lib/records/types';
@@ -25,23 +24,11 @@ interface PhotoStripProps {
 
 export function PhotoStrip({ photos, pendingCount, onRemove }: PhotoStripProps): ReactElement {
   const { colors } = useTheme();
-  const navigation = useAppNavigation();
-
-  function openViewer(initialIndex: number): void {
-    Keyboard.dismiss();
-    navigation.navigate('PhotoViewer', { photos, initialIndex });
-  }
-
   return (
     <View style={styles.strip}>
       {photos.map((photo, index) => (
         <View key={photo.id}>
-          <Touchable
-            aria-label={`Photo ${index + 1} of ${photos.length}`}
-            onPress={() => openViewer(index)}
-          >
-            <AttachmentImage path={photo.thumbnailPath ?? photo.filePath} style={styles.tile} />
-          </Touchable>
+          <PhotoTile photos={photos} index={index} style={styles.tile} />
           <Touchable
             aria-label={`Remove photo ${index + 1}`}
             onPress={() => onRemove(photo)}
