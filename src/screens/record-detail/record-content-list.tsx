@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ChecklistProgress } from '@/components/composites/checklist-progress';
 import { PhotoGrid } from '@/components/containers/photo-grid';
 import { VoicePlayer } from '@/components/containers/voice-player';
-import { ListCell } from '@/components/primitives/list-cell';
+import { VirtualList } from '@/components/primitives/virtual-list';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import type { OpenRecord } from '@/lib/records/types';
 
@@ -26,15 +25,12 @@ export function RecordContentList({ record }: RecordContentListProps): ReactElem
   const { bottom } = useSafeAreaInsets();
   const ticks = useTicks(record);
   return (
-    <FlashList
+    <VirtualList
       testID="record-content"
       tabIndex={0}
       data={buildDetailRows(record)}
-      keyExtractor={(row) => row.key}
       getItemType={getRowType}
-      CellRendererComponent={ListCell}
       renderItem={({ item }) => <DetailRowView row={item} record={record} ticks={ticks} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: SCREEN_MARGIN,
         paddingBottom: bottom + spacing.xxxl,

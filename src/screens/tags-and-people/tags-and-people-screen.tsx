@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import { SearchField } from '@/components/composites/search-field';
 import { LoadErrorView, LoadingView, StatusView } from '@/components/composites/status-view';
 import { Screen } from '@/components/containers/screen';
 import { SectionLabel } from '@/components/primitives/section-label';
+import { VirtualList } from '@/components/primitives/virtual-list';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { formatNumber } from '@/lib/format-quantity';
@@ -57,14 +57,10 @@ function LabelList({ tags, people }: Record<'tags' | 'people', LabelCount[]>): R
           action={{ label: 'Clear search', onPress: () => setQuery('') }}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={rows}
           renderItem={renderRow}
-          keyExtractor={(row) => row.key}
           getItemType={(row) => ('heading' in row ? 'heading' : 'label')}
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
         />
       )}

@@ -1,11 +1,12 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AxisHeader } from '@/components/composites/axis-row';
 import { NEW_RECORD_BUTTON_CLEARANCE } from '@/components/containers/new-record-button';
 import { RecordCard } from '@/components/containers/record-card';
+import { VirtualList } from '@/components/primitives/virtual-list';
 import { useDateFormatter } from '@/hooks/use-dates';
 import type { DayKey } from '@/lib/dates/local-days';
 import { isFilterEmpty } from '@/lib/timeline/timeline-filter';
@@ -42,18 +43,13 @@ export function TimelineList({ timeline }: TimelineListProps): ReactElement {
   }, [loadedFilter]);
 
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       onEndReached={timeline.loadNextPage}
       onEndReachedThreshold={1}
-      // Holding the first row in position would leave a new record above the screen's top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
