@@ -71,6 +71,7 @@ test('changes nothing if Replace all is not confirmed', async ({ app, page }) =>
   await getSheetButton(page, 'Cancel').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await app.restart();
+  await app.openTab('Timeline');
 
   await expect(page.getByTestId('record-card')).toHaveText([/Only on the phone/]);
 });
@@ -108,6 +109,7 @@ test('keeps the old data when the app is killed during Replace all', async ({ ap
   await expect(page.getByRole('progressbar', { name: 'Saving records' })).toBeVisible();
 
   await app.restart();
+  await app.openTab('Timeline');
 
   await expect(page.getByTestId('record-card')).toHaveText([/Only on the phone/]);
 });
