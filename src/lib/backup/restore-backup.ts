@@ -2,7 +2,8 @@ import type { AppContext } from '@/lib/app-context';
 import { createAttachmentPath } from '@/lib/attachments/attachment-files';
 import { createThumbnail, UnreadablePhotoError } from '@/lib/attachments/import-photo';
 import { withFileReader, withFileWriter } from '@/lib/byte-streams';
-import type { AttachmentContent } from '@/lib/records/types';
+import { createId } from '@/lib/create-id';
+import type { Attachment, AttachmentContent } from '@/lib/records/types';
 import { getSafeExtension } from '@/lib/transfer/archive-attachments';
 import { requireAvailableSpace } from '@/lib/transfer/available-space';
 import {
@@ -27,7 +28,7 @@ const MERGED_GROUPS = ['absent', 'deleted', 'outdated'] as const;
 // Estimates for the space check. Text is stored in the record, the search index and the log.
 const THUMBNAIL_BYTES = 60_000;
 const BYTES_PER_RECORD = 2000;
-const BYTES_PER_CHARACTER = 8;
+const BYTES_PER_CHARACTER = 12;
 
 export type RestoreMode = 'merge' | 'replaceAll';
 
@@ -50,21 +51,6 @@ function getFileSize(records: IncomingRecord[], entries: Map<string, ZipEntry>):
 function estimateDerivedSize({ body, checklistItems, attachments }: IncomingRecord): number {
   const textLength = checklistItems.reduce((sum, item) => sum + item.text.length, body.length);
   return BYTES_PER_RECORD + textLength * BYTES_PER_CHARACTER + attachments.length * THUMBNAIL_BYTES;
-}
-
-/** Keeps the phone's own file if it has this attachment. Otherwise a placeholder shows. */
-async function resolveMissingFile(
-  { database, services }: AppContext,
-  recordId: string,
-  attachment: AttachmentContent,
-): Promise<AttachmentContent> {
-  const [storedPaths] = await database.query<{ filePath: string; thumbnailPath: string | null }>(
-    `SELECT file_path AS filePath, thumbnail_path AS thumbnailPath FROM attachments
-     WHERE id = ? AND record_id = ?`,
-    [attachment.id, recordId],
-  );
-  const filePath = createAttachmentPath(services.crypto, getSafeExtension(attachment.filePath));
-  return { ...attachment, filePath, ...storedPaths };
 }
 
 async function extractAttachment(
@@ -94,6 +80,32 @@ async function extractAttachment(
   }
 }
 
+async function stageAttachment(
+  staging: Staging,
+  recordId: string,
+  attachment: AttachmentContent,
+): Promise<AttachmentContent> {
+  const { database, services } = staging.context;
+  const [stored] = await database.query<
+    Pick<Attachment, 'recordId' | 'filePath' | 'thumbnailPath'>
+  >(
+    `SELECT record_id AS recordId, file_path AS filePath, thumbnail_path AS thumbnailPath
+     FROM attachments WHERE id = ?`,
+    [attachment.id],
+  );
+  // Attachment ids are unique across records, so one that another record has cannot be kept.
+  const id = stored && stored.recordId !== recordId ? createId(services.crypto) : attachment.id;
+  const entry = staging.entries.get(attachment.filePath);
+  if (entry) return extractAttachment(staging, { ...attachment, id }, entry);
+
+  // The backup lacks the file. The phone's own copy stays; without one, a placeholder shows.
+  if (stored?.recordId === recordId) {
+    return { ...attachment, filePath: stored.filePath, thumbnailPath: stored.thumbnailPath };
+  }
+  const extension = getSafeExtension(attachment.filePath);
+  return { ...attachment, id, filePath: createAttachmentPath(services.crypto, extension) };
+}
+
 /** Returns `records` with the paths of their newly written files. */
 async function stageRecords(
   staging: Staging,
@@ -109,12 +121,7 @@ async function stageRecords(
   for (const record of records) {
     const attachments: AttachmentContent[] = [];
     for (const attachment of record.attachments) {
-      const entry = entries.get(attachment.filePath);
-      attachments.push(
-        entry
-          ? await extractAttachment(staging, attachment, entry)
-          : await resolveMissingFile(context, record.id, attachment),
-      );
+      attachments.push(await stageAttachment(staging, record.id, attachment));
     }
     stagedRecords.push({ ...record, attachments });
     await monitor.advance(0);

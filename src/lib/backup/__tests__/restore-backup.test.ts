@@ -215,6 +215,18 @@ describe('attachments', () => {
     },
   );
 
+  it('merges an attachment whose id another record on the phone has', async () => {
+    const phone = await createPhone([{ id: 'a', files: [{ id: 'shared', content: 'one' }] }]);
+    const bytes = await createBackupOf([{ id: 'b', files: [{ id: 'shared', content: 'three' }] }]);
+
+    await restoreBytes(phone, bytes);
+
+    expect(await readData(phone)).toMatchObject([
+      { attachments: [{ bytes: 3 }] },
+      { attachments: [{ bytes: 5 }] },
+    ]);
+  });
+
   it('changes nothing if an attachment fails its checksum', async () => {
     const phone = await createPhone([{ title: 'Phone' }]);
     const entries = { [ATTACHMENT_JSON.filePath]: strToU8('sound') };

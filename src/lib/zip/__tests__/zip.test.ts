@@ -82,6 +82,34 @@ describe('ZipWriter', () => {
     expect(await listZipEntries(createReader(bytes), 66_000)).toHaveLength(66_000);
     expect(Object.keys(unzipSync(bytes))).toHaveLength(66_000);
   });
+
+  it('writes an entry that starts beyond 4 GiB', async () => {
+    // The chunks are one array, so the archive takes no memory.
+    const padding = new Uint8Array(2 ** 24);
+    const tailChunks: Uint8Array[] = [];
+    let size = 0;
+    const zip = new ZipWriter(async (bytes) => {
+      size += bytes.length;
+      if (size > 2 ** 32) tailChunks.push(bytes);
+    });
+    for (const name of ['first', 'second']) {
+      await zip.addStream(name, MODIFIED_AT, async (sink) => {
+        for (let count = 0; count < 128; count += 1) await sink(padding);
+      });
+    }
+    await zip.addBytes('last', MODIFIED_AT, strToU8('far'));
+    await zip.finish();
+
+    const tail = createReader(new Uint8Array(Buffer.concat(tailChunks)));
+    const tailOffset = size - tail.size;
+    const reader: FileReader = {
+      ...tail,
+      size,
+      read: (offset, length) => tail.read(offset - tailOffset, length),
+    };
+    const entries = await listZipEntries(reader, 3);
+    expect(String(await readEntry(reader, entries[2]!))).toBe('far');
+  }, 180_000);
 });
 
 describe('reading a zip', () => {
