@@ -40,7 +40,7 @@ test.describe('with a record', () => {
     await createBackupFile(app, page);
     await app.getButton('Back').click();
 
-    await expect(app.getButton('Backup')).toContainText('Never');
+    await expect(app.getRow('Backup')).toContainText('Never');
   });
 
   for (const buttonName of ['I’ve saved it', 'Save to folder']) {
@@ -50,7 +50,7 @@ test.describe('with a record', () => {
       await app.getButton('Done').click();
       await app.advanceClock(3 * DAY_MS);
 
-      await expect(app.getButton('Backup')).toContainText('3 days ago');
+      await expect(app.getRow('Backup')).toContainText('3 days ago');
     });
   }
 

@@ -6,6 +6,7 @@ import type { Locator, Page } from '@playwright/test';
 import { PASSWORD } from '@/lib/backup/__tests__/reference-format';
 
 import type { AppDriver } from './app-driver';
+import { chooseFile } from './import-export';
 
 /** Six records, one photo and one voice memo, under `PASSWORD`. */
 export const VERSION_1_BACKUP = readFileSync(
@@ -18,7 +19,7 @@ export const RECORD_INSERT_SQL = 'INSERT INTO records';
 
 export async function openFromSettings(app: AppDriver, row: 'Backup' | 'Restore'): Promise<void> {
   await app.openTab('Settings');
-  await app.getButton(row).click();
+  await app.getRow(row).click();
 }
 
 export async function submitBackupForm(
@@ -42,16 +43,7 @@ export async function chooseBackupFile(
   page: Page,
   bytes: Uint8Array,
 ): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    app.getButton('Choose file').click(),
-  ]);
-  const name = 'daystrand-2027-01-07.nhb';
-  await chooser.setFiles({
-    name,
-    mimeType: 'application/octet-stream',
-    buffer: Buffer.from(bytes),
-  });
+  await chooseFile(app, page, { name: 'daystrand-2027-01-07.nhb', bytes });
 }
 
 export async function submitRestorePassword(app: AppDriver, password = PASSWORD): Promise<void> {
