@@ -5,7 +5,7 @@ import { parseMarkdown } from '@/lib/markdown/parser';
 const LABEL_WORD = new RegExp(LABEL_NAME_SOURCE, 'gu');
 
 /** `bad sleep` becomes `bad_sleep`. Empty for a label without a letter or digit. */
-export function toTagName(label: string): string {
+function toTagName(label: string): string {
   return normalizeLabelName(label.match(LABEL_WORD)?.join('_') ?? '');
 }
 
