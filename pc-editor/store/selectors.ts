@@ -26,7 +26,7 @@ export function getPhoneTime(state: PageState): number {
   return Date.now() + selectClockOffsetMs(state);
 }
 
-export const selectToday = createSelector([selectStatusQuery], ({ data }): DayKey =>
+const selectToday = createSelector([selectStatusQuery], ({ data }): DayKey =>
   toDayKey(data?.now ?? Date.now()),
 );
 

@@ -57,8 +57,10 @@
     font: var(--font-control);
   }
 
-  &:not(:hover, :focus-within) .icon-button {
-    opacity: 0;
+  @media (hover: hover) {
+    &:not(:hover, :focus-within) .icon-button {
+      opacity: 0;
+    }
   }
 }
 

@@ -39,14 +39,16 @@ export function NewRecordDialog({ onSelect, onDismiss }: NewRecordDialogProps): 
             type="button"
             className="type-tile"
             data-type={type}
-            aria-label={TYPE_NAMES[type]}
+            aria-description={TYPE_DESCRIPTIONS[type]}
             aria-keyshortcuts={String(index + 1)}
             onClick={() => onSelect(type)}
           >
             <Icon name={TYPE_ICONS[type]} />
-            <kbd>{index + 1}</kbd>
+            <kbd aria-hidden>{index + 1}</kbd>
             <strong>{TYPE_NAMES[type]}</strong>
-            <span className="secondary-text">{TYPE_DESCRIPTIONS[type]}</span>
+            <span className="secondary-text" aria-hidden>
+              {TYPE_DESCRIPTIONS[type]}
+            </span>
           </button>
         ))}
       </div>
