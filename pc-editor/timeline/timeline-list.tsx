@@ -33,15 +33,9 @@ export function TimelineList({
 }: TimelineListProps): ReactElement {
   const listRef = useRef<HTMLDivElement>(null);
   const [isUpcomingExpanded, setIsUpcomingExpanded] = useState(false);
-  const [isEndInViewport, endRef] = useIsInViewport();
   const selectedId = usePageSelector((state) => state.editor.recordId);
   const { data, currentData, error, isFetching, hasNextPage, fetchNextPage, refetch } =
     api.useListTimelineInfiniteQuery({ filter, isUpcomingExpanded });
-
-  const shouldLoadNextPage = isEndInViewport && hasNextPage && !isFetching && !error;
-  useEffect(() => {
-    if (shouldLoadNextPage) void fetchNextPage();
-  }, [shouldLoadNextPage, fetchNextPage]);
 
   useEffect(() => {
     listRef.current?.scrollTo({ top: 0 });
@@ -113,10 +107,33 @@ export function TimelineList({
         ),
       )}
       {hasNextPage && (
-        <div key={cards.length} ref={endRef} className="timeline-end">
-          {error ? retryButton : <Spinner label="Loading more records" />}
+        <div className="timeline-end">
+          {error && !isFetching ? (
+            retryButton
+          ) : (
+            <NextPageLoader key={pages.length} isEnabled={!isFetching} onLoad={fetchNextPage} />
+          )}
         </div>
       )}
+    </div>
+  );
+}
+
+interface NextPageLoaderProps {
+  isEnabled: boolean;
+  onLoad: () => unknown;
+}
+
+/** Needs a new `key` for each page, or the previous page's visibility would load one more. */
+function NextPageLoader({ isEnabled, onLoad }: NextPageLoaderProps): ReactElement {
+  const [isInViewport, viewportRef] = useIsInViewport();
+  useEffect(() => {
+    if (isInViewport && isEnabled) onLoad();
+  }, [isInViewport, isEnabled, onLoad]);
+
+  return (
+    <div ref={viewportRef}>
+      <Spinner label="Loading more records" />
     </div>
   );
 }
