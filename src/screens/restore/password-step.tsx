@@ -46,7 +46,7 @@ export function PasswordStep({ task, file, onSubmit, onDiscard }: PasswordStepPr
       />
       <PasswordField
         label="Password"
-        placeholder="The backup’s password"
+        placeholder="For this backup"
         autoFocus
         autoComplete="current-password"
         enterKeyHint="go"
