@@ -9,7 +9,7 @@ import { importRecording } from './import-recording';
 import { ObservableState } from './observable-state';
 
 export const MAX_RECORDING_DURATION_SEC = 600;
-export const LEVEL_COUNT = 64;
+const LEVEL_COUNT = 64;
 // The last status before the limit can be a few intervals old.
 const LIMIT_TOLERANCE_SEC = 1;
 // About the noise of a quiet room.

@@ -44,7 +44,7 @@ export function RecordingPanel({ voice }: RecordingPanelProps): ReactElement {
         <ThemedText role="timer" variant="numericLarge">
           {formatDuration(elapsedSec)}
         </ThemedText>
-        <View testID="level-meter" style={styles.meter}>
+        <View style={styles.meter}>
           {levels.map((level, index) => (
             <View
               key={index}
