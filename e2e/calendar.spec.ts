@@ -199,6 +199,20 @@ test.describe('On this day', () => {
     await expect(getDay(page, '17 April 2027')).toBeChecked();
   });
 
+  test('scrolls back to the grid when the month changes', async ({ app, page }) => {
+    const aprilRecords = todayRecords.map((record) => ({
+      ...record,
+      eventAt: '2027-04-17T09:00:00.000Z',
+    }));
+    await app.open({ records: [earlierRecord, ...todayRecords, ...aprilRecords] });
+    await app.getButton(/^On this day/).click();
+    await expect(getAgendaCards(page).getByText('First evening')).toBeInViewport({ ratio: 1 });
+
+    await app.getButton('Next month').click();
+
+    await expect(getDay(page, '17 April 2027')).toBeInViewport();
+  });
+
   test('leads there again after the Calendar moved to another month', async ({ app, page }) => {
     await app.open({ records: [earlierRecord, ...todayRecords] });
     await app.getButton(/^On this day/).click();

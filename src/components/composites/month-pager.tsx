@@ -70,7 +70,6 @@ export function MonthPager({ month, onChangeMonth, renderMonth }: MonthPagerProp
   }
 
   const swipe = Gesture.Pan()
-    .withTestId('month-swipe')
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onChange(({ changeX }) => {

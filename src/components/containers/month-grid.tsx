@@ -22,6 +22,7 @@ const MAX_WEEK_COUNT = 6;
 const MIN_WEEK_HEIGHT = 47;
 const MAX_WIDE_DOT_COUNT = 4;
 const DOT_SIZE = 6;
+const FULL_DATE = { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' } as const;
 
 interface TypeDotsProps {
   types: RecordType[];
@@ -69,7 +70,7 @@ export function MonthGrid({
   const today = useToday();
 
   function describeDay(day: DayKey): string {
-    const parts = [formatter.format(getDayStart(day), { dateStyle: 'full' })];
+    const parts = [formatter.format(getDayStart(day), FULL_DATE)];
     if (day === today) parts.push('today');
     if (summaries) parts.push(formatCount(summaries[day]?.recordCount ?? 0, 'record'));
     return parts.join(', ');

@@ -12,6 +12,7 @@ import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-dates';
 import { ON_THIS_DAY_KEY, toAgendaRows, type AgendaRow } from '@/lib/calendar/agenda-rows';
 import type { DayAgenda, SectionName } from '@/lib/calendar/day-agenda';
+import { getMonthOfDay } from '@/lib/calendar/months';
 import type { DayKey } from '@/lib/dates/local-days';
 import { formatNumber } from '@/lib/format-quantity';
 
@@ -42,6 +43,10 @@ export function AgendaList({
     isLaidOut && agenda?.day === scrollRequest?.onThisDay
       ? rows.findIndex((row) => row.key === ON_THIS_DAY_KEY)
       : -1;
+
+  // The header's controls change the month also while the grid is scrolled out of view.
+  const month = agenda && getMonthOfDay(agenda.day);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [month]);
 
   useEffect(() => {
     if (scrollIndex === -1 || handledRequest.current === scrollRequest) return;
