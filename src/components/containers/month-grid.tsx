@@ -48,7 +48,7 @@ function TypeDots({ types }: TypeDotsProps): ReactElement {
   );
 }
 
-interface MonthGridProps {
+export interface MonthGridProps {
   month: MonthKey;
   selectedDay?: DayKey;
   /** Adds dots and record counts. Null keeps their space while they load. */

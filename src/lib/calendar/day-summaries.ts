@@ -5,7 +5,7 @@ import { RECORD_TYPES, type RecordType } from '@/lib/records/types';
 import { CARRIED_OVER_SOURCES, STARTS_ON_DAY } from './day-conditions';
 import { DAY_TABLE, encodeDays } from './day-table';
 
-export interface DaySummary {
+interface DaySummary {
   recordCount: number;
   /** The types that the day has, in the order of `RECORD_TYPES`. */
   types: RecordType[];

@@ -8,7 +8,6 @@ import { NewRecordButton } from '@/components/containers/new-record-button';
 import { Screen } from '@/components/containers/screen';
 import type { TabParamList } from '@/constants/routes';
 import { useToday } from '@/hooks/use-dates';
-import { useLiveQuery } from '@/hooks/use-live-query';
 import { getDayInMonth, getDayOfMonth, getMonthOfDay, type MonthKey } from '@/lib/calendar/months';
 import type { DayKey } from '@/lib/dates/local-days';
 import { useGetMonthSummariesQuery } from '@/store/calendar-queries';
@@ -29,7 +28,8 @@ export function CalendarScreen(): ReactElement {
   const selectedDay = chosenDay ?? today;
   const month = getMonthOfDay(selectedDay);
 
-  const summariesQuery = useLiveQuery(useGetMonthSummariesQuery(month));
+  // The grid loads and refreshes this cache entry; the screen reports its failure.
+  const summariesQuery = useGetMonthSummariesQuery(month);
   const agendaQuery = useDayAgenda(selectedDay);
   const isError = summariesQuery.isError || agendaQuery.isError;
 
@@ -72,12 +72,7 @@ export function CalendarScreen(): ReactElement {
       <AgendaList
         agenda={isError ? undefined : agendaQuery.agenda}
         header={
-          <MonthPanel
-            selectedDay={selectedDay}
-            summaries={summariesQuery.data}
-            onSelectDay={selectDay}
-            onChangeMonth={showMonth}
-          />
+          <MonthPanel selectedDay={selectedDay} onSelectDay={selectDay} onChangeMonth={showMonth} />
         }
         placeholder={
           isError ? (

@@ -2,23 +2,28 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MonthPager } from '@/components/composites/month-pager';
-import { MonthGrid } from '@/components/containers/month-grid';
+import { MonthGrid, type MonthGridProps } from '@/components/containers/month-grid';
 import { Surface } from '@/components/primitives/surface';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
+import { useLiveQuery } from '@/hooks/use-live-query';
 import { getMonthOfDay, type MonthKey } from '@/lib/calendar/months';
 import type { DayKey } from '@/lib/dates/local-days';
-import type { MonthSummaries } from '@/store/calendar-queries';
+import { useGetMonthSummariesQuery } from '@/store/calendar-queries';
+
+/** Each month has its own query, so a swipe loads and draws only the month that it adds. */
+function MonthGridWithDots(gridProps: Omit<MonthGridProps, 'summaries'>): ReactElement {
+  const { currentData } = useLiveQuery(useGetMonthSummariesQuery(gridProps.month));
+  return <MonthGrid {...gridProps} summaries={currentData ?? null} />;
+}
 
 interface MonthPanelProps {
   selectedDay: DayKey;
-  summaries: MonthSummaries | undefined;
   onSelectDay(day: DayKey): void;
   onChangeMonth(month: MonthKey): void;
 }
 
 export function MonthPanel({
   selectedDay,
-  summaries,
   onSelectDay,
   onChangeMonth,
 }: MonthPanelProps): ReactElement {
@@ -29,10 +34,9 @@ export function MonthPanel({
         month={month}
         onChangeMonth={onChangeMonth}
         renderMonth={(pageMonth) => (
-          <MonthGrid
+          <MonthGridWithDots
             month={pageMonth}
             selectedDay={pageMonth === month ? selectedDay : undefined}
-            summaries={summaries?.[pageMonth] ?? null}
             onSelectDay={pageMonth === month ? onSelectDay : undefined}
           />
         )}
