@@ -50,7 +50,7 @@ function TypeDots({ types }: TypeDotsProps): ReactElement {
 
 export interface MonthGridProps {
   month: MonthKey;
-  selectedDay?: DayKey;
+  selectedDay: DayKey;
   /** Adds dots and record counts. Null keeps their space while they load. */
   summaries?: DaySummaries | null;
   /** Without it the days are not controls, as in a month that is only sliding into view. */

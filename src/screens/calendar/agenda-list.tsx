@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,17 +8,20 @@ import { Chip } from '@/components/composites/chip';
 import { NEW_RECORD_BUTTON_CLEARANCE } from '@/components/containers/new-record-button';
 import { RecordCard } from '@/components/containers/record-card';
 import { ThemedText } from '@/components/primitives/themed-text';
+import { VirtualList } from '@/components/primitives/virtual-list';
 import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-dates';
 import { ON_THIS_DAY_KEY, toAgendaRows, type AgendaRow } from '@/lib/calendar/agenda-rows';
 import type { DayAgenda, SectionName } from '@/lib/calendar/day-agenda';
-import { getMonthOfDay } from '@/lib/calendar/months';
+import type { MonthKey } from '@/lib/calendar/months';
 import type { DayKey } from '@/lib/dates/local-days';
 import { formatNumber } from '@/lib/format-quantity';
 
 interface AgendaListProps {
   /** Without it the list shows `placeholder` below `header`. */
   agenda: DayAgenda | undefined;
+  /** The month that `header` shows. */
+  month: MonthKey;
   header: ReactElement;
   placeholder: ReactElement;
   /** Each new object scrolls once to the earlier years of its day. */
@@ -28,6 +31,7 @@ interface AgendaListProps {
 
 export function AgendaList({
   agenda,
+  month,
   header,
   placeholder,
   scrollRequest,
@@ -45,7 +49,6 @@ export function AgendaList({
       : -1;
 
   // The header's controls change the month also while the grid is scrolled out of view.
-  const month = agenda && getMonthOfDay(agenda.day);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [month]);
 
   useEffect(() => {
@@ -84,15 +87,12 @@ export function AgendaList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       testID="agenda-list"
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
-      // The grid above the rows must stay in place when another day's rows replace them.
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}
       onLoad={() => setIsLaidOut(true)}

@@ -8,7 +8,7 @@ import { NewRecordButton } from '@/components/containers/new-record-button';
 import { Screen } from '@/components/containers/screen';
 import type { TabParamList } from '@/constants/routes';
 import { useToday } from '@/hooks/use-dates';
-import { getDayInMonth, getDayOfMonth, getMonthOfDay, type MonthKey } from '@/lib/calendar/months';
+import { getMonthOfDay, type MonthKey } from '@/lib/calendar/months';
 import type { DayKey } from '@/lib/dates/local-days';
 import { useGetMonthSummariesQuery } from '@/store/calendar-queries';
 
@@ -23,10 +23,12 @@ export function CalendarScreen(): ReactElement {
   const { params } = useRoute<RouteProp<TabParamList, 'Calendar'>>();
   // Null stands for today, so that the selection moves on at midnight.
   const [chosenDay, setChosenDay] = useState<DayKey | null>(null);
+  // Browsing keeps the selection and its list, so a swipe draws no cards.
+  const [browsedMonth, setBrowsedMonth] = useState<MonthKey | null>(null);
   const [appliedParams, setAppliedParams] = useState<typeof params>(undefined);
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
   const selectedDay = chosenDay ?? today;
-  const month = getMonthOfDay(selectedDay);
+  const month = browsedMonth ?? getMonthOfDay(selectedDay);
 
   // The grid loads and refreshes this cache entry; the screen reports its failure.
   const summariesQuery = useGetMonthSummariesQuery(month);
@@ -35,6 +37,7 @@ export function CalendarScreen(): ReactElement {
 
   function selectDay(day: DayKey): void {
     setChosenDay(day === today ? null : day);
+    setBrowsedMonth(null);
   }
 
   if (params !== appliedParams) {
@@ -42,13 +45,8 @@ export function CalendarScreen(): ReactElement {
     if (params) selectDay(params.onThisDay);
   }
 
-  function showMonth(nextMonth: MonthKey): void {
-    const isCurrentMonth = nextMonth === getMonthOfDay(today);
-    selectDay(isCurrentMonth ? today : getDayInMonth(nextMonth, getDayOfMonth(selectedDay)));
-  }
-
   function jumpToMonth(nextMonth: MonthKey): void {
-    showMonth(nextMonth);
+    setBrowsedMonth(nextMonth);
     setIsChoosingMonth(false);
   }
 
@@ -64,15 +62,21 @@ export function CalendarScreen(): ReactElement {
       actions={
         <MonthControls
           month={month}
-          onChangeMonth={showMonth}
+          onChangeMonth={setBrowsedMonth}
           onPressToday={() => selectDay(today)}
         />
       }
     >
       <AgendaList
+        month={month}
         agenda={isError ? undefined : agendaQuery.agenda}
         header={
-          <MonthPanel selectedDay={selectedDay} onSelectDay={selectDay} onChangeMonth={showMonth} />
+          <MonthPanel
+            month={month}
+            selectedDay={selectedDay}
+            onSelectDay={selectDay}
+            onChangeMonth={setBrowsedMonth}
+          />
         }
         placeholder={
           isError ? (

@@ -6,7 +6,7 @@ import { MonthGrid, type MonthGridProps } from '@/components/containers/month-gr
 import { Surface } from '@/components/primitives/surface';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useLiveQuery } from '@/hooks/use-live-query';
-import { getMonthOfDay, type MonthKey } from '@/lib/calendar/months';
+import type { MonthKey } from '@/lib/calendar/months';
 import type { DayKey } from '@/lib/dates/local-days';
 import { useGetMonthSummariesQuery } from '@/store/calendar-queries';
 
@@ -17,17 +17,18 @@ function MonthGridWithDots(gridProps: Omit<MonthGridProps, 'summaries'>): ReactE
 }
 
 interface MonthPanelProps {
+  month: MonthKey;
   selectedDay: DayKey;
   onSelectDay(day: DayKey): void;
   onChangeMonth(month: MonthKey): void;
 }
 
 export function MonthPanel({
+  month,
   selectedDay,
   onSelectDay,
   onChangeMonth,
 }: MonthPanelProps): ReactElement {
-  const month = getMonthOfDay(selectedDay);
   return (
     <Surface style={styles.panel}>
       <MonthPager
@@ -36,7 +37,7 @@ export function MonthPanel({
         renderMonth={(pageMonth) => (
           <MonthGridWithDots
             month={pageMonth}
-            selectedDay={pageMonth === month ? selectedDay : undefined}
+            selectedDay={selectedDay}
             onSelectDay={pageMonth === month ? onSelectDay : undefined}
           />
         )}
