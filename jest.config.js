@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   'immer',
   'uuid',
+  'yaml',
 ];
 
 const commonOptions = {
