@@ -72,6 +72,25 @@ test('shows a new record although a filter was set', async ({ app, page }) => {
   await expect(page.getByTestId('record-card').filter({ hasText: 'Water the' })).toBeInViewport();
 });
 
+test('scrolls back to a new record', async ({ app, page }) => {
+  await app.open({ sample: 'demo' });
+  await page.getByTestId('record-card').first().hover();
+  await page.mouse.wheel(0, 2000);
+  await expect(page.getByText('Dentist').first()).not.toBeInViewport();
+  await app.createRecord({ body: 'Water the plants' });
+  await expect(page.getByTestId('record-card').filter({ hasText: 'Water the' })).toBeInViewport();
+});
+
+test('names the day of a new record that is not today’s', async ({ app, page }) => {
+  await app.open();
+  await app.startRecord({ body: 'Water the plants' });
+  await app.getRow('Date and time').click();
+  await app.getButton('Tomorrow 9:00').click();
+  await app.getButton('Done').click();
+  await app.saveRecord();
+  await expect(page.getByRole('alert')).toHaveText('Saved under Thu 18 Mar.');
+});
+
 test('shows the three nearest upcoming records until the rest is expanded', async ({
   app,
   page,

@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import type { AppContext } from '@/lib/app-context';
 
 import { api } from './api';
+import { createdRecordSlice } from './created-record-slice';
 import { createEnvironmentSlice } from './environment-slice';
 import {
   preferencesSlice,
@@ -25,6 +26,7 @@ export function createAppStore(context: AppContext, preferences: Preferences) {
   const store = configureStore({
     reducer: {
       api: api.reducer,
+      createdRecordId: createdRecordSlice.reducer,
       environment: environmentSlice.reducer,
       preferences: preferencesSlice.reducer,
       timelineFilter: timelineFilterSlice.reducer,

@@ -10,6 +10,9 @@ import { useTheme } from '@/hooks/use-theme';
 import { MOOD_NAMES } from '@/lib/records/display-names';
 import { MOODS, type Mood } from '@/lib/records/types';
 
+// Above this scale, the `control` variant no longer fits five names into 320 points.
+const MAX_CONTROL_FONT_SCALE = 1.2;
+
 interface MoodSelectorProps {
   /** The group's accessible name. */
   label: string;
@@ -18,7 +21,7 @@ interface MoodSelectorProps {
 }
 
 export function MoodSelector({ label, value, onChange }: MoodSelectorProps): ReactElement {
-  const { colors, typeColors } = useTheme();
+  const { colors, typeColors, fontScale } = useTheme();
   return (
     <View role="radiogroup" aria-label={label} style={styles.row}>
       {MOODS.map((mood) => {
@@ -39,7 +42,7 @@ export function MoodSelector({ label, value, onChange }: MoodSelectorProps): Rea
           >
             <MoodFace mood={mood} size={42} color={color} />
             <ThemedText
-              variant="control"
+              variant={fontScale > MAX_CONTROL_FONT_SCALE ? 'caption' : 'control'}
               maxFontSizeMultiplier={1}
               style={[{ color }, isSelected && styles.selectedName]}
             >

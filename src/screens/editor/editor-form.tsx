@@ -8,11 +8,12 @@ import { ConfirmSheet } from '@/components/composites/confirm-sheet';
 import { Screen } from '@/components/containers/screen';
 import { ThemedText } from '@/components/primitives/themed-text';
 import { TypeBadge } from '@/components/primitives/type-badge';
-import { SCREEN_MARGIN, spacing } from '@/constants/theme';
+import { SCREEN_MARGIN, spacing, textVariants } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-dates';
 import { TYPE_NAMES } from '@/lib/records/display-names';
 import { EditSession } from '@/lib/records/edit-session';
 import type { EditStart } from '@/lib/records/start-edit';
+import type { RecordContent } from '@/lib/records/types';
 import type { ValidationIssue } from '@/lib/records/validation';
 import { useAppContext } from '@/store/app-context-provider';
 
@@ -32,7 +33,7 @@ import { useSave } from './use-save';
 
 interface EditorFormProps {
   start: EditStart;
-  onSaved(): void;
+  onSaved(content: RecordContent): void;
 }
 
 export function EditorForm({ start, onSaved }: EditorFormProps): ReactElement {
@@ -61,7 +62,7 @@ export function EditorForm({ start, onSaved }: EditorFormProps): ReactElement {
     content,
     onReplaceContent: (copy) => update(createEditorState(copy)),
     onRefused: revealProblem,
-    onSaved,
+    onSaved: () => onSaved(content),
   });
   const deferredSave = useDeferredSave(attachments, save.requestSave);
   const isSaving = deferredSave.isWaiting || save.status === 'saving';
@@ -147,7 +148,8 @@ export function EditorForm({ start, onSaved }: EditorFormProps): ReactElement {
 
 const styles = StyleSheet.create({
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm + 2 },
-  titleText: { flexShrink: 1 },
+  // The header shares its row with three controls, so its size ignores the font step.
+  titleText: { ...textVariants.title, flexShrink: 1 },
   save: { marginRight: spacing.sm + 2 },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: SCREEN_MARGIN },
   remainder: { flexGrow: 1, minHeight: TOOLBAR_CLEARANCE },

@@ -4,7 +4,9 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { LoadErrorView, LoadingView, StatusView } from '@/components/composites/status-view';
 import { Screen } from '@/components/containers/screen';
 import type { EditorParams, RootStackParamList } from '@/constants/routes';
+import { useDateFormatter, useToday } from '@/hooks/use-dates';
 import type { AppContext } from '@/lib/app-context';
+import { toDayKey } from '@/lib/dates/local-days';
 import { logError } from '@/lib/log-error';
 import { RecordNotFoundError, RecordSealedError } from '@/lib/records/errors';
 import {
@@ -13,8 +15,10 @@ import {
   startRecordEdit,
   type EditStart,
 } from '@/lib/records/start-edit';
+import type { RecordContent } from '@/lib/records/types';
 import { EMPTY_FILTER } from '@/lib/timeline/timeline-filter';
 import { useAppContext } from '@/store/app-context-provider';
+import { setCreatedRecordId } from '@/store/created-record-slice';
 import { useAppDispatch } from '@/store/store';
 import { updateFilter } from '@/store/timeline-filter-slice';
 import { showToast } from '@/store/toast-slice';
@@ -43,6 +47,8 @@ export function EditorScreen({
 }: NativeStackScreenProps<RootStackParamList, 'Editor'>): ReactElement {
   const context = useAppContext();
   const dispatch = useAppDispatch();
+  const today = useToday();
+  const formatter = useDateFormatter();
   const [loadState, setLoadState] = useState<LoadState>('loading');
   const isLoading = loadState === 'loading';
 
@@ -50,14 +56,23 @@ export function EditorScreen({
     if (isLoading) void loadEdit(context, params).then(setLoadState);
   }, [context, isLoading, params]);
 
-  function handleSaved(): void {
-    // A filter would hide the new record, which looks as if it had not been saved.
-    if (params.mode === 'create') dispatch(updateFilter(EMPTY_FILTER));
-    // The screen below shows the original, so nothing else confirms the copy.
+  /** A record that is nowhere to be seen after Save looks as if it had not been saved. */
+  function revealRecord(recordId: string, { eventAt }: RecordContent): void {
     if (params.mode === 'duplicate') dispatch(showToast('The copy is on your timeline.'));
+    if (params.mode !== 'create') return;
+    dispatch(updateFilter(EMPTY_FILTER));
+    const day = toDayKey(eventAt);
+    if (day === today) dispatch(setCreatedRecordId(recordId));
+    else if (day !== params.day) dispatch(showToast(`Saved under ${formatter.formatDay(day)}.`));
   }
 
-  if (typeof loadState === 'object') return <EditorForm start={loadState} onSaved={handleSaved} />;
+  if (typeof loadState === 'object')
+    return (
+      <EditorForm
+        start={loadState}
+        onSaved={(content) => revealRecord(loadState.edit.recordId, content)}
+      />
+    );
   return (
     <Screen kind="close">
       {isLoading && <LoadingView />}

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/composites/icon-button';
 import { ThemedText } from '@/components/primitives/themed-text';
 import { Touchable } from '@/components/primitives/touchable';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
@@ -16,6 +15,7 @@ import type { LabelKind } from '@/lib/records/types';
 
 import { getTextState, runCommand, type EditorState, type UpdateEditor } from './editor-state';
 import { LabelSuggestions } from './label-suggestions';
+import { ToolbarButton } from './toolbar-button';
 
 /** The toolbar and the suggestions above it: what the cursor has to stay clear of. */
 export const TOOLBAR_CLEARANCE = 120;
@@ -39,7 +39,7 @@ function GlyphButton({ glyph, label, onPress }: GlyphButtonProps): ReactElement 
 interface EditorToolbarProps {
   state: EditorState;
   update: UpdateEditor;
-  /** The attachment buttons, which stay in view while the text commands scroll. */
+  /** The attachment buttons. */
   children?: ReactNode;
 }
 
@@ -67,26 +67,20 @@ export function EditorToolbar({ state, update, children }: EditorToolbarProps): 
           { backgroundColor: colors.surface, paddingBottom: bottom + spacing.xs },
         ]}
       >
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="always"
-          contentContainerStyle={styles.commands}
-        >
-          <GlyphButton glyph="B" label="Bold" onPress={() => formatBody(toggleBold)} />
-          <IconButton
-            icon="list"
-            label="Bullet list"
-            onPress={() => formatBody((textState) => toggleList(textState, 'bullet'))}
-          />
-          <IconButton
-            icon="checkbox-outline"
-            label="Checkbox"
-            onPress={() => formatBody((textState) => toggleList(textState, 'checkbox'))}
-          />
-          <GlyphButton glyph="#" label="Tag" onPress={() => insertMarker('tag')} />
-          <IconButton icon="at" label="Person" onPress={() => insertMarker('person')} />
-        </ScrollView>
+        <GlyphButton glyph="B" label="Bold" onPress={() => formatBody(toggleBold)} />
+        <ToolbarButton
+          icon="list"
+          label="Bullet list"
+          onPress={() => formatBody((textState) => toggleList(textState, 'bullet'))}
+        />
+        <ToolbarButton
+          icon="checkbox-outline"
+          label="Checkbox"
+          onPress={() => formatBody((textState) => toggleList(textState, 'checkbox'))}
+        />
+        <GlyphButton glyph="#" label="Tag" onPress={() => insertMarker('tag')} />
+        <ToolbarButton icon="at" label="Person" onPress={() => insertMarker('person')} />
+
         {children}
       </View>
     </KeyboardStickyView>
@@ -94,10 +88,10 @@ export function EditorToolbar({ state, update, children }: EditorToolbarProps): 
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', padding: spacing.xs },
-  commands: { flexGrow: 1, justifyContent: 'space-around' },
+  bar: { flexDirection: 'row', justifyContent: 'space-around', padding: spacing.xs },
   glyphButton: {
     width: MIN_TOUCH_SIZE,
+    flexShrink: 1,
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AxisHeader } from '@/components/composites/axis-row';
@@ -11,6 +11,8 @@ import { useDateFormatter } from '@/hooks/use-dates';
 import type { DayKey } from '@/lib/dates/local-days';
 import { isFilterEmpty } from '@/lib/timeline/timeline-filter';
 import type { TimelineRow } from '@/lib/timeline/timeline-rows';
+import { setCreatedRecordId } from '@/store/created-record-slice';
+import { useAppDispatch, useAppSelector } from '@/store/store';
 
 import { TimelineNotices } from './timeline-notices';
 import { UpcomingRow } from './upcoming-row';
@@ -41,6 +43,17 @@ export function TimelineList({ timeline }: TimelineListProps): ReactElement {
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [loadedFilter]);
+
+  // Upcoming records, or an earlier scroll, can leave a new record outside the viewport.
+  const dispatch = useAppDispatch();
+  const createdRecordId = useAppSelector((state) => state.createdRecordId);
+  useEffect(() => {
+    if (createdRecordId === null) return;
+    const index = rows.findIndex((row) => row.key === createdRecordId);
+    if (index === -1) return;
+    void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    dispatch(setCreatedRecordId(null));
+  }, [createdRecordId, dispatch, rows]);
 
   return (
     <VirtualList

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/composites/icon-button';
-import { MIN_TOUCH_SIZE, radii } from '@/constants/theme';
+import { radii } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
+import { ToolbarButton } from '../toolbar-button';
 import type { Attachments } from './use-attachments';
 
 const HOLD_DELAY_MS = 250;
@@ -30,20 +30,20 @@ export function AttachmentButtons({
   }
 
   return (
-    <View style={styles.buttons}>
-      <IconButton
+    <>
+      <ToolbarButton
         icon="image-outline"
         label="Add photos"
         disabled={isDisabled || isBusy}
         onPress={() => attachments.addPhotos('library')}
       />
-      <IconButton
+      <ToolbarButton
         icon="camera-outline"
         label="Take photo"
         disabled={isDisabled || isBusy}
         onPress={() => attachments.addPhotos('camera')}
       />
-      <IconButton
+      <ToolbarButton
         icon={isHeld ? 'mic' : 'mic-outline'}
         label="Record voice"
         color={isHeld ? 'onAccent' : 'textPrimary'}
@@ -56,17 +56,10 @@ export function AttachmentButtons({
         onPressOut={stopHeldRecording}
         style={isHeld && [styles.held, { backgroundColor: colors.danger }]}
       />
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  // Three of the toolbar's eight buttons.
-  buttons: {
-    width: `${(3 / 8) * 100}%`,
-    minWidth: 3 * MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    justifyContent: 'space-around',
-  },
   held: { borderRadius: radii.pill },
 });
