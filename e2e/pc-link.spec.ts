@@ -1,23 +1,15 @@
 // The server runs in the preview's tab, and the PC's tab reaches it through the relay.
-import type { Page } from '@playwright/test';
-
 import { getWrongPin } from '../dev/pc-link/create-test-pc-link';
 import { expect, test } from './support/app-test';
-import { getPcLinkSwitch, openPcLinkScreen, turnOnPcLink } from './support/pc-link';
+import {
+  getPcLinkSwitch,
+  openPcLinkScreen,
+  openPcTab,
+  submitPin,
+  turnOnPcLink,
+} from './support/pc-link';
 
 const MINUTE_MS = 60_000;
-
-async function openPcTab(phonePage: Page, url: string): Promise<Page> {
-  const pcPage = await phonePage.context().newPage();
-  await pcPage.setViewportSize({ width: 1280, height: 800 });
-  await pcPage.goto(url);
-  return pcPage;
-}
-
-async function submitPin(pcPage: Page, pin: string): Promise<void> {
-  await pcPage.getByRole('textbox', { name: 'PIN' }).fill(pin);
-  await pcPage.getByRole('button', { name: 'Connect', exact: true }).click();
-}
 
 test('Acceptance check 9: a title edited on the PC shows in the phone’s Timeline', async ({
   app,
