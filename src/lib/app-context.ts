@@ -12,9 +12,11 @@ export interface AppContext {
   services: Services;
   database: Database;
   changes: Emitter<DataChange>;
+  /** The paths of each unreleased `FileLease`. */
+  leasedPathSets: Set<ReadonlySet<string>>;
 }
 
 export async function openAppContext(services: Services): Promise<AppContext> {
   const database = await openDatabase(await services.openSqlConnection());
-  return { services, database, changes: createEmitter() };
+  return { services, database, changes: createEmitter(), leasedPathSets: new Set() };
 }

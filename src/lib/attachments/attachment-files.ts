@@ -24,7 +24,7 @@ export function listFilePaths(
 }
 
 /**
- * Removes those of `paths` that no record or draft refers to. It follows a commit, so it never
+ * Removes those of `paths` that no record, draft or lease has. It follows a commit, so it never
  * rejects: a failure is logged, and `removeOrphanFiles` tries again at the next launch.
  */
 export async function removeUnreferencedFiles(context: AppContext, paths: string[]): Promise<void> {
@@ -37,9 +37,31 @@ export async function removeUnreferencedFiles(context: AppContext, paths: string
          AND NOT EXISTS (SELECT 1 FROM drafts WHERE instr(content, value))`,
       [JSON.stringify(paths)],
     );
-    for (const { path } of rows) await context.services.files.remove(path);
+    for (const { path } of rows) {
+      const isLeased = [...context.leasedPathSets].some((leasedPaths) => leasedPaths.has(path));
+      if (!isLeased) await context.services.files.remove(path);
+    }
   } catch (error) {
     logError(`removal of ${paths.length} attachment files`, error);
+  }
+}
+
+/** Keeps the files that an open Editor or a running backup needs, even if their record loses them. */
+export class FileLease {
+  private readonly paths = new Set<string>();
+
+  constructor(private readonly context: AppContext) {
+    context.leasedPathSets.add(this.paths);
+  }
+
+  addPaths(paths: string[]): void {
+    for (const path of paths) this.paths.add(path);
+  }
+
+  /** Removes the leased files that nothing else refers to. It never rejects. */
+  release(): Promise<void> {
+    this.context.leasedPathSets.delete(this.paths);
+    return removeUnreferencedFiles(this.context, [...this.paths]);
   }
 }
 

@@ -1,4 +1,5 @@
 import type { AppContext } from '@/lib/app-context';
+import { FileLease } from '@/lib/attachments/attachment-files';
 import type { ByteSink } from '@/lib/byte-streams';
 import { toDayKey } from '@/lib/dates/local-days';
 import { queryRecordsForBackup } from '@/lib/records/read-records';
@@ -37,6 +38,7 @@ interface WrittenRecords {
 async function writeRecordsJson(
   context: AppContext,
   monitor: TransferMonitor,
+  fileLease: FileLease,
   sink: ByteSink,
 ): Promise<WrittenRecords> {
   const written: WrittenRecords = { recordCount: 0, attachments: [] };
@@ -64,6 +66,7 @@ async function writeRecordsJson(
     written.recordCount += records.length;
     for (const attachment of records.flatMap((record) => record.attachments)) {
       assertBackupLimit('attachmentSize', attachment.bytes);
+      fileLease.addPaths([attachment.filePath]);
       written.attachments.push({ entryName: getEntryName(attachment), attachment });
     }
     assertBackupLimit('attachmentCount', written.attachments.length);
@@ -81,6 +84,7 @@ async function writeRecordsJson(
 async function writeArchive(
   context: AppContext,
   monitor: TransferMonitor,
+  fileLease: FileLease,
   sink: ByteSink,
 ): Promise<Omit<CreatedBackup, 'file'>> {
   const { clock, files } = context.services;
@@ -89,7 +93,7 @@ async function writeArchive(
   const { recordCount, attachments } = await zip.addStream(
     RECORDS_ENTRY_NAME,
     snapshotAt,
-    (entrySink) => writeRecordsJson(context, monitor, entrySink),
+    (entrySink) => writeRecordsJson(context, monitor, fileLease, entrySink),
   );
   const missingItems = new Set(await archiveAttachments(files, monitor, zip, attachments));
   await zip.finish();
@@ -118,6 +122,8 @@ export async function createBackup(
   assertBackupLimit('archiveSize', byteCount);
 
   const name = `daystrand-${toDayKey(clock.now())}.nhb`;
+  // PC Link can delete a record of the snapshot before its files are copied.
+  const fileLease = new FileLease(context);
   const { file, result } = await writeOutgoingFile(
     files,
     { kind: 'backup', name, mimeType: 'application/octet-stream' },
@@ -125,9 +131,9 @@ export async function createBackup(
       // The previous backup's temporary file is gone by now, so its space counts as available.
       await requireAvailableSpace(files, byteCount);
       return writeEncrypted(crypto, password, fileSink, (sink) =>
-        writeArchive(context, monitor, sink),
+        writeArchive(context, monitor, fileLease, sink),
       );
     },
-  );
+  ).finally(() => fileLease.release());
   return { file, ...result };
 }

@@ -3,6 +3,7 @@ import { listFilePaths, removeUnreferencedFiles } from '@/lib/attachments/attach
 import type { SqlExecutor } from '@/lib/database/database';
 import { toIsoString, toTimestamp } from '@/lib/dates/timestamps';
 
+import { IS_OPEN_CONDITION } from './record-rows';
 import type { RecordContent, RecordEdit } from './types';
 
 interface DraftRow {
@@ -29,10 +30,12 @@ export async function storeDraft(context: AppContext, edit: RecordEdit): Promise
   ]);
 }
 
-/** Returns the drafts, the most recent first. */
+/** Returns the drafts, the most recent first. That of a sealed capsule waits for its release. */
 export async function listDrafts(context: AppContext): Promise<RecordEdit[]> {
   const rows = await context.database.query<DraftRow>(
-    'SELECT * FROM drafts ORDER BY stored_at DESC',
+    `SELECT drafts.* FROM drafts LEFT JOIN records ON records.id = record_id
+     WHERE ${IS_OPEN_CONDITION} ORDER BY stored_at DESC`,
+    [context.services.clock.now()],
   );
   return rows.map(toRecordEdit);
 }

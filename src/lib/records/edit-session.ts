@@ -1,5 +1,5 @@
 import type { AppContext } from '@/lib/app-context';
-import { listFilePaths, removeUnreferencedFiles } from '@/lib/attachments/attachment-files';
+import { FileLease, listFilePaths } from '@/lib/attachments/attachment-files';
 
 import { discardDraft, storeDraft } from './drafts';
 import { pickContent } from './record-content';
@@ -18,7 +18,7 @@ export class EditSession {
   private target: Omit<RecordEdit, 'content'>;
   private storedContent: RecordContent | null;
   private readonly unchangedContent: string | null;
-  private readonly seenFilePaths = new Set<string>();
+  private readonly fileLease: FileLease;
   private hasDraft: boolean;
   /** `saving` and `ended` ignore drafts, so that a late timer cannot bring one back. */
   private status: 'editing' | 'saving' | 'ended' = 'editing';
@@ -31,6 +31,7 @@ export class EditSession {
     this.storedContent = storedContent;
     this.unchangedContent = hasUnsavedContent ? null : serializeContent(content);
     this.hasDraft = hasUnsavedContent;
+    this.fileLease = new FileLease(context);
     this.trackFiles(content);
   }
 
@@ -46,9 +47,9 @@ export class EditSession {
     return findValidationIssues(content, this.storedContent, this.context.services.clock.now());
   }
 
-  /** Remembers the files of `content`, so that those removed again are erased at the end. */
+  /** Keeps the files of `content` until the session ends, when the unused ones are erased. */
   trackFiles(content: RecordContent): void {
-    listFilePaths(content.attachments).forEach((path) => this.seenFilePaths.add(path));
+    this.fileLease.addPaths(listFilePaths(content.attachments));
   }
 
   /** Stores `content` as the draft, or removes the draft if the changes were undone. */
@@ -108,6 +109,6 @@ export class EditSession {
 
   private end(): Promise<void> {
     this.status = 'ended';
-    return removeUnreferencedFiles(this.context, [...this.seenFilePaths]);
+    return this.fileLease.release();
   }
 }

@@ -4,6 +4,8 @@ import { createTestContext, restartTestContext } from '../../../../dev/node/crea
 import { deleteRecord } from '../delete-record';
 import { listDrafts } from '../drafts';
 import { EditSession } from '../edit-session';
+import { RecordSealedError } from '../errors';
+import { getRecord } from '../read-records';
 import { startDuplicate, startNewRecord, startRecordEdit } from '../start-edit';
 import {
   createAttachment,
@@ -12,6 +14,7 @@ import {
   DAY_MS,
   getTimeFromNow,
   listTitles,
+  updateRecord,
 } from './record-helpers';
 
 let context;
@@ -103,5 +106,62 @@ it('duplicates to now, with the same duration, no reminder and unticked rows', a
     endAt: getTimeFromNow(context, DAY_MS),
     reminderOffsetMin: null,
     checklistItems: [{ text: 'tent', done: false }],
+  });
+});
+
+describe('a session whose record changes before it has a draft', () => {
+  let record;
+  let session;
+  let content;
+  const listFiles = () => context.services.files.list('attachments');
+
+  beforeEach(async () => {
+    record = await createRecord(context, { attachments: [await createAttachment(context)] });
+    const start = await startRecordEdit(context, record.id);
+    session = new EditSession(context, start);
+    content = { ...start.edit.content, title: 'Mine' };
+  });
+
+  it('saves its version with a file that the other version removed', async () => {
+    session.rebaseOnto(await updateRecord(context, record, { title: 'PC', attachments: [] }));
+    await session.save(content);
+    expect(await listFiles()).toEqual([record.attachments[0].filePath]);
+  });
+
+  it('saves a copy with the files of the deleted record', async () => {
+    await deleteRecord(context, record.id, { shouldKeepDraft: true });
+    const copy = await session.detachAsCopy(content);
+    await session.save(copy);
+    expect(await listFiles()).toEqual([copy.attachments[0].filePath]);
+  });
+
+  it('removes the files of the deleted record when it is discarded', async () => {
+    await deleteRecord(context, record.id, { shouldKeepDraft: true });
+    await session.discard();
+    expect(await listFiles()).toEqual([]);
+  });
+});
+
+describe('the draft of an opened capsule that PC Link seals again', () => {
+  let recordId;
+
+  beforeEach(async () => {
+    const releaseAt = getTimeFromNow(context, DAY_MS);
+    recordId = (await createRecord(context, { type: 'capsule', body: 'secret', releaseAt })).id;
+    context.services.clock.advance(DAY_MS);
+    const start = await startRecordEdit(context, recordId);
+    await new EditSession(context, start).suspend({ ...start.edit.content, title: 'Typed' });
+    await updateRecord(context, await getRecord(context, recordId), {
+      releaseAt: getTimeFromNow(context, DAY_MS),
+    });
+  });
+
+  it('cannot be opened', async () => {
+    await expect(startRecordEdit(context, recordId)).rejects.toThrow(RecordSealedError);
+  });
+
+  it('is offered again at the release', async () => {
+    context.services.clock.advance(DAY_MS);
+    expect(await listDrafts(context)).toMatchObject([{ content: { title: 'Typed' } }]);
   });
 });
