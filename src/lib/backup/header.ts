@@ -18,6 +18,10 @@ const FORMAT_VERSION = 1;
 const NEWLINE = 0x0a;
 // A flipped bit spoils at most one of these, so a damaged backup is still recognized as one.
 const HEADER_FRAGMENT = /"format":\s*"nhb"|"kdfIterations":/;
+const HEADER_START = `{"format":"${FORMAT_NAME}"`;
+const FORMAT_NAME_WITH_ONE_ERROR = /^(?:.hb|n.b|nh.)$/;
+// One flipped bit turns the digit 1 into these, so no version of the format ever has them.
+const RESERVED_VERSIONS = [3, 5, 9];
 
 export interface BackupHeader {
   salt: Uint8Array;
@@ -26,10 +30,14 @@ export interface BackupHeader {
 }
 
 function createBytesSchema(byteCount: number) {
-  return z
-    .base64()
-    .transform((text) => new Uint8Array(Buffer.from(text, 'base64')))
-    .refine((bytes) => bytes.length === byteCount, { error: `must be ${byteCount} bytes` });
+  return (
+    z
+      .base64()
+      // Decoding ignores the unused bits of the last character, so it would miss a flip there.
+      .refine((text) => Buffer.from(text, 'base64').toString('base64') === text)
+      .transform((text) => new Uint8Array(Buffer.from(text, 'base64')))
+      .refine((bytes) => bytes.length === byteCount, { error: `must be ${byteCount} bytes` })
+  );
 }
 
 const identitySchema = z.object({ format: z.string(), version: z.number().optional() });
@@ -60,17 +68,24 @@ function parseJsonOrNull(text: string): unknown {
   }
 }
 
+/** Also true for a header that is truncated or has a flipped bit. */
+function resemblesHeader(line: string, format: string | undefined): boolean {
+  if (format !== undefined) return FORMAT_NAME_WITH_ONE_ERROR.test(format);
+  return HEADER_FRAGMENT.test(line) || (line !== '' && HEADER_START.startsWith(line));
+}
+
 /** Parses the first bytes of a file. `length` includes the newline. Throws `BackupFileError`. */
 export function decodeHeader(firstBytes: Uint8Array): { header: BackupHeader; length: number } {
   const length = firstBytes.indexOf(NEWLINE) + 1;
   const line = new TextDecoder().decode(length > 0 ? firstBytes.subarray(0, length) : firstBytes);
   const json = parseJsonOrNull(line);
 
-  const identity = identitySchema.safeParse(json).data;
-  const isBackup = identity ? identity.format === FORMAT_NAME : HEADER_FRAGMENT.test(line);
-  if (!isBackup) throw new BackupFileError('notBackup', `file has no ${FORMAT_NAME} header`);
-  if (identity?.version !== undefined && identity.version > FORMAT_VERSION) {
-    const message = `version ${identity.version} exceeds supported version ${FORMAT_VERSION}`;
+  const { format, version = 0 } = identitySchema.safeParse(json).data ?? {};
+  if (!resemblesHeader(line, format)) {
+    throw new BackupFileError('notBackup', `file has no ${FORMAT_NAME} header`);
+  }
+  if (format === FORMAT_NAME && version > FORMAT_VERSION && !RESERVED_VERSIONS.includes(version)) {
+    const message = `version ${version} exceeds supported version ${FORMAT_VERSION}`;
     throw new BackupFileError('newerVersion', message);
   }
   const { data: header, error } = headerSchema.safeParse(json);

@@ -36,6 +36,7 @@ describe('decryption', () => {
   });
 
   it.each([
+    ['the format name', 12],
     ['the header', 40],
     ['the newline', HEADER_LENGTH - 1],
     ['the first byte after the header', HEADER_LENGTH + 1],
@@ -55,6 +56,21 @@ describe('decryption', () => {
     ['the tag', VALID_BACKUP.length - 1],
   ])('names damage for a flipped bit in %s', async (_part, offset) => {
     expect(await getFailureMessage(flipBit(offset))).toBe(WRONG_PASSWORD_MESSAGE);
+  });
+
+  it('names damage for every flipped bit of the header', async () => {
+    const phone = await createPhone();
+    // One iteration keeps the hundreds of key derivations fast.
+    const backup = encryptArchive(createArchive(), { kdfIterations: 1 });
+    const messages = new Set<unknown>();
+
+    for (let bitIndex = 0; bitIndex < 8 * (backup.indexOf(0x0a) + 1); bitIndex += 1) {
+      const mask = 1 << (bitIndex % 8);
+      const bytes = backup.map((byte, index) => (index === bitIndex >> 3 ? byte ^ mask : byte));
+      messages.add(await openBytes(phone, bytes).then(() => 'opened', describeRestoreError));
+    }
+
+    expect([...messages]).toEqual([WRONG_PASSWORD_MESSAGE]);
   });
 
   it.each([0, -1, 1.5, 10_000_001, '200000'])(
