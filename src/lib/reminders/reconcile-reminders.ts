@@ -74,22 +74,26 @@ export async function reconcileReminders(
     'SELECT id FROM records WHERE notify_at BETWEEN ? AND ? AND notification_id IS NOT NULL',
     [now - LATE_DELIVERY_WINDOW_MS, now],
   );
-  const unchanged = upcoming.filter(
-    ({ id, notification_id }) =>
-      !shouldRescheduleAll && notification_id !== null && scheduledIds.includes(id),
-  );
-  const keptIds = new Set([...due, ...unchanged].map(({ id }) => id));
+  const isGranted = (await services.notifier.permissionStatus()).notifications === 'granted';
 
+  const expectedIds = new Set([...due, ...upcoming].map(({ id }) => id));
   for (const recordId of scheduledIds) {
-    if (!keptIds.has(recordId)) await cancelNotification(context, recordId);
+    if (!expectedIds.has(recordId)) await cancelNotification(context, recordId);
   }
-  await dismissOrphanNotifications(context);
-  if ((await services.notifier.permissionStatus()).notifications !== 'granted') return;
+
+  // Each is replaced on its own, so that a kill or a failure leaves the others scheduled.
   for (const reminder of upcoming) {
-    if (keptIds.has(reminder.id)) continue;
+    if (scheduledIds.includes(reminder.id)) {
+      // An alarm whose time has come during this run could not be scheduled again.
+      const shouldReschedule = shouldRescheduleAll && reminder.notify_at > services.clock.now();
+      if (reminder.notification_id !== null && !shouldReschedule) continue;
+      await cancelNotification(context, reminder.id);
+    }
+    if (!isGranted) continue;
     // After a failure the system does not list the record, so the next run tries again.
     await scheduleNotification(context, reminder, isAppLockEnabled).catch((error: unknown) => {
       logError(`scheduling the notification of record ${reminder.id}`, error);
     });
   }
+  await dismissOrphanNotifications(context);
 }

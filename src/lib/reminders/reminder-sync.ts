@@ -13,7 +13,7 @@ export interface ReminderSync {
 
 /** Reconciles reminders now and after every change event, one run at a time. */
 export function startReminderSync(context: AppContext): ReminderSync {
-  const { notifier } = context.services;
+  const { clock, notifier, system } = context.services;
   const enqueue = createTaskQueue();
   let isRunQueued = false;
   // Null at launch: a request that the system lists does not prove that its alarm exists.
@@ -22,7 +22,10 @@ export function startReminderSync(context: AppContext): ReminderSync {
   async function reconcile(): Promise<void> {
     isRunQueued = false;
     const { isAppLockEnabled } = await getSettings(context);
-    const conditions = JSON.stringify([isAppLockEnabled, await notifier.permissionStatus()]);
+    // A notification's text holds the local time of its event.
+    const timeFormat = [new Date(clock.now()).getTimezoneOffset(), system.getLocale()];
+    const permissions = await notifier.permissionStatus();
+    const conditions = JSON.stringify([isAppLockEnabled, permissions, timeFormat]);
     const shouldRescheduleAll = conditions !== appliedConditions;
     await reconcileReminders(context, { isAppLockEnabled, shouldRescheduleAll });
     appliedConditions = conditions;

@@ -1,3 +1,4 @@
+/** @jest-environment ./dev/jest/time-zone-environment.js */
 import {
   createRecord,
   DAY_MS,
@@ -9,6 +10,7 @@ import { deleteRecord } from '@/lib/records/delete-record';
 import { getRecord } from '@/lib/records/read-records';
 import { updateSetting } from '@/lib/settings/settings';
 
+import { setTimeZone } from '../../../../dev/jest/set-time-zone';
 import { createTestContext, restartTestContext } from '../../../../dev/node/create-test-context';
 import { requestPermissionIfNeeded } from '../reminder-permissions';
 import { startReminderSync } from '../reminder-sync';
@@ -133,6 +135,46 @@ it('schedules everything again at launch', async () => {
   const schedule = jest.spyOn(nextLaunch.services.notifier, 'schedule');
   await launch(nextLaunch);
   expect(schedule).toHaveBeenCalledTimes(1);
+});
+
+it('keeps the later reminders if the app is killed while it schedules them again', async () => {
+  await createReminder(15);
+  const { id } = await createReminder(30);
+  const nextLaunch = await restartTestContext(context);
+  const nextNotifier = nextLaunch.services.notifier;
+  await new Promise((resolve) => {
+    jest.spyOn(nextNotifier, 'schedule').mockImplementation(() => new Promise(() => resolve(null)));
+    startReminderSync(nextLaunch);
+  });
+  expect([...nextNotifier.pending.keys()]).toContain(id);
+});
+
+it('keeps the alarm of a reminder that becomes due during the launch', async () => {
+  const { id } = await createReminder(15);
+  const nextLaunch = await restartTestContext(context);
+  const { clock, notifier: nextNotifier } = nextLaunch.services;
+  jest.spyOn(nextNotifier, 'listScheduledIds').mockImplementationOnce(async () => {
+    clock.advanceWithoutTimers(15 * MINUTE_MS);
+    return [id];
+  });
+  const cancel = jest.spyOn(nextNotifier, 'cancel');
+  await launch(nextLaunch);
+  expect(cancel).not.toHaveBeenCalled();
+});
+
+it('schedules although the delivered notifications cannot be listed', async () => {
+  jest.spyOn(console, 'error').mockImplementation();
+  jest.spyOn(notifier, 'listDeliveredIds').mockRejectedValue(new Error('service unavailable'));
+  await createReminder(15);
+  expect(await listPending()).toHaveLength(1);
+});
+
+it('names the local time of the event after a change of time zone', async () => {
+  setTimeZone('UTC');
+  await createReminder(0, { eventAt: '2027-06-01T09:30:00.000Z' });
+  setTimeZone('Asia/Seoul');
+  resume();
+  expect(await listPending()).toMatchObject([{ body: 'Today · 18:30' }]);
 });
 
 it('saves when scheduling fails, and retries at the next launch', async () => {
