@@ -163,7 +163,6 @@ describe('PUT /records/:id', () => {
     const { body } = await putRecord(record, {
       id: 'b',
       tags: ['b'],
-      deleted: true,
       createdAt: getTimeIn(9),
     });
 

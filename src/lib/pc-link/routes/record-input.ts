@@ -15,16 +15,35 @@ import type { ApiIssue, CreateRecordRequest, UpdateRecordRequest } from '../api-
 const MAX_ARRAY_LENGTH = 2000;
 const boundedArraySchema = z.array(z.unknown()).max(MAX_ARRAY_LENGTH);
 
+// A response is a valid request body, so its other fields are ignored. An unknown field is refused:
+// ignoring a misspelled one would report success and lose its value.
+const IGNORED_FIELDS = new Set(
+  `id createdAt updatedAt sealed notificationId summary tags people links firstLine preview
+  checklistItemCount checklistDoneCount photoCount thumbnails audioCount audioDurationSec`.split(
+    /\s+/,
+  ),
+);
+
 const itemSchema = z
-  .object({ id: z.string(), text: z.string(), done: z.boolean() })
+  .strictObject({
+    id: z.string(),
+    text: z.string(),
+    done: z.boolean(),
+    recordId: z.unknown(),
+    order: z.unknown(),
+  })
   .partial()
-  .refine(({ id, text }) => id !== undefined || text !== undefined, 'a row needs a text or an id');
+  .refine(({ id, text }) => id !== undefined || text !== undefined, {
+    error: 'a row needs a text or an id',
+    when: ({ issues }) => issues.length === 0,
+  });
 const attachmentSchema = z.object({ id: z.string(), recordId: z.string().nullish() });
 
 const fieldsSchema = recordFieldsSchema
   .extend({
     checklistItems: boundedArraySchema.pipe(z.array(itemSchema)),
     attachments: boundedArraySchema.pipe(z.array(attachmentSchema)),
+    deleted: z.literal(false, { error: 'use DELETE to delete a record' }),
   })
   .partial();
 const createSchema = fieldsSchema.extend({
@@ -39,16 +58,25 @@ function createInvalidRecordError(issues: ApiIssue[]): ApiError {
   return new ApiError('invalidRecord', issues[0]?.message ?? 'The record is invalid.', { issues });
 }
 
+function findUnknownFields(body: object): ApiIssue[] {
+  return Object.keys(body)
+    .filter(
+      (field) => !Object.keys(fieldsSchema.shape).includes(field) && !IGNORED_FIELDS.has(field),
+    )
+    .map((field) => ({ code: 'invalidValue', field, message: `A record has no field ${field}.` }));
+}
+
 function parseBody<Output>(schema: z.ZodType<Output>, body: unknown): Output {
   const result = schema.safeParse(body);
-  if (result.success) return result.data;
-  throw createInvalidRecordError(
-    result.error.issues.map(({ path, message }) => ({
-      code: 'invalidValue',
-      field: String(path[0] ?? ''),
-      message: path.length > 0 ? `${path.join('.')}: ${message}` : message,
-    })),
-  );
+  const issues: ApiIssue[] = result.success
+    ? findUnknownFields(body as object)
+    : result.error.issues.map(({ path, message }) => ({
+        code: 'invalidValue',
+        field: String(path[0] ?? ''),
+        message: path.length > 0 ? `${path.join('.')}: ${message}` : message,
+      }));
+  if (!result.success || issues.length > 0) throw createInvalidRecordError(issues);
+  return result.data;
 }
 
 export function parseCreateRequest(body: unknown): CreateRecordRequest {
