@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { getEventShortcuts, getReleaseShortcuts } from '@/lib/dates/time-shortcuts';
+import {
+  getEndShortcuts,
+  getEventShortcuts,
+  getReleaseShortcuts,
+} from '@/lib/dates/time-shortcuts';
 import { toTimestamp } from '@/lib/dates/timestamps';
 import { REMINDER_NAMES } from '@/lib/records/display-names';
 import { moveEventTime } from '@/lib/records/record-content';
@@ -67,12 +71,4 @@ export function TimeFields({ content, errors }: TimeFieldsProps): ReactElement {
       )}
     </>
   );
-}
-
-function getEndShortcuts(startTime: number): { label: string; value: number }[] {
-  return [
-    { label: 'After 30 min', value: startTime + 30 * 60_000 },
-    { label: 'After 1 hour', value: startTime + 60 * 60_000 },
-    { label: 'After 2 hours', value: startTime + 120 * 60_000 },
-  ];
 }

@@ -1,12 +1,7 @@
 import dayjs from 'dayjs';
 
-import { MAX_YEAR, MIN_YEAR } from '@/lib/records/limits';
-
 import type { DayKey } from './local-days';
-
-// The limits hold in UTC, so a time on the first or last local day can exceed them.
-const MIN_TIME = Date.UTC(MIN_YEAR, 0, 1);
-const MAX_TIME = Date.UTC(MAX_YEAR, 11, 31, 23, 59);
+import { clampToRecordYears } from './timestamps';
 
 /** A wall-clock time. `hour` is from 0 to 23. */
 export interface TimeOfDay {
@@ -21,6 +16,6 @@ export function getTimeOfDay(time: number): TimeOfDay {
 
 /** A time that a clock change skips moves forward by the length of the gap. */
 export function getTimeOnDay(day: DayKey, { hour, minute }: TimeOfDay): number {
-  const time = dayjs(`${day} ${hour}:${minute}`).valueOf();
-  return Math.min(Math.max(time, MIN_TIME), MAX_TIME);
+  // The limits hold in UTC, so a time on the first or last local day can exceed them.
+  return clampToRecordYears(dayjs(`${day} ${hour}:${minute}`).valueOf());
 }

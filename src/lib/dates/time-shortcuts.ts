@@ -1,8 +1,10 @@
 import dayjs from 'dayjs';
 
+import { clampToRecordYears } from './timestamps';
+
 export interface TimeShortcut {
   label: string;
-  /** Milliseconds since the Unix epoch, on a whole minute. */
+  /** Milliseconds since the Unix epoch. */
   value: number;
 }
 
@@ -17,6 +19,16 @@ export function getEventShortcuts(now: number): TimeShortcut[] {
     { label: 'Now', value: start.valueOf() },
     { label: 'In 1 hour', value: start.add(1, 'hour').valueOf() },
     { label: 'Tomorrow 9:00', value: start.add(1, 'day').hour(9).minute(0).valueOf() },
+  ];
+}
+
+export function getEndShortcuts(startTime: number): TimeShortcut[] {
+  const addMinutes = (minuteCount: number): number =>
+    clampToRecordYears(startTime + minuteCount * 60_000);
+  return [
+    { label: 'After 30 min', value: addMinutes(30) },
+    { label: 'After 1 hour', value: addMinutes(60) },
+    { label: 'After 2 hours', value: addMinutes(120) },
   ];
 }
 

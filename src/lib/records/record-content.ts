@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 
-import { toIsoString, toTimestamp } from '@/lib/dates/timestamps';
+import { clampToRecordYears, toIsoString, toTimestamp } from '@/lib/dates/timestamps';
 
 import type { RecordContent, RecordType } from './types';
 
@@ -45,7 +45,7 @@ export function moveEventTime(
   const shiftMs = eventAt - toTimestamp(content.eventAt);
   return {
     eventAt: toIsoString(eventAt),
-    endAt: content.endAt && toIsoString(toTimestamp(content.endAt) + shiftMs),
+    endAt: content.endAt && toIsoString(clampToRecordYears(toTimestamp(content.endAt) + shiftMs)),
   };
 }
 

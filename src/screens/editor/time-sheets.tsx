@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { DateTimeSheet } from '@/components/containers/date-time-sheet';
-import { getEventShortcuts, getReleaseShortcuts } from '@/lib/dates/time-shortcuts';
+import {
+  getEndShortcuts,
+  getEventShortcuts,
+  getReleaseShortcuts,
+} from '@/lib/dates/time-shortcuts';
 import { toIsoString, toTimestamp } from '@/lib/dates/timestamps';
 import { moveEventTime } from '@/lib/records/record-content';
 import type { RecordContent } from '@/lib/records/types';
@@ -9,11 +13,6 @@ import type { RecordContent } from '@/lib/records/types';
 import { ReminderSheet } from './reminder-sheet';
 
 const HOUR_MS = 3_600_000;
-const DURATION_SHORTCUTS = [
-  { label: 'After 30 min', durationMs: HOUR_MS / 2 },
-  { label: 'After 1 hour', durationMs: HOUR_MS },
-  { label: 'After 2 hours', durationMs: 2 * HOUR_MS },
-];
 
 export type TimeField = 'eventAt' | 'endAt' | 'releaseAt' | 'reminderOffsetMin';
 
@@ -43,10 +42,7 @@ export function TimeSheets({ openField, now, content, onClose }: TimeSheetsProps
         isVisible={openField === 'endAt'}
         title="Ends"
         value={toTimestamp(content.endAt) ?? eventAt + HOUR_MS}
-        shortcuts={DURATION_SHORTCUTS.map(({ label, durationMs }) => ({
-          label,
-          value: eventAt + durationMs,
-        }))}
+        shortcuts={getEndShortcuts(eventAt)}
         onConfirm={(value) => onClose({ endAt: toIsoString(value) })}
         clearLabel="No end time"
         onClear={() => onClose({ endAt: null })}

@@ -1,6 +1,6 @@
 /** @jest-environment ./dev/jest/time-zone-environment.js */
 import { setTimeZone } from '../../../../dev/jest/set-time-zone';
-import { getEventShortcuts, getReleaseShortcuts } from '../time-shortcuts';
+import { getEndShortcuts, getEventShortcuts, getReleaseShortcuts } from '../time-shortcuts';
 
 it('offers now, an hour later and tomorrow morning on whole minutes', () => {
   expect(getEventShortcuts(Date.parse('2027-03-17T23:41:27'))).toEqual([
@@ -31,5 +31,13 @@ it('moves a release from a leap day to the last day of February', () => {
     { label: 'In 1 month', value: Date.parse('2028-03-29T10:00') },
     { label: 'In 1 year', value: Date.parse('2029-02-28T10:00') },
     { label: 'In 5 years', value: Date.parse('2033-02-28T10:00') },
+  ]);
+});
+
+it('offers end times that count from the start', () => {
+  expect(getEndShortcuts(Date.parse('2027-03-17T23:15'))).toEqual([
+    { label: 'After 30 min', value: Date.parse('2027-03-17T23:45') },
+    { label: 'After 1 hour', value: Date.parse('2027-03-18T00:15') },
+    { label: 'After 2 hours', value: Date.parse('2027-03-18T01:15') },
   ]);
 });
