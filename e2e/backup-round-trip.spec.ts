@@ -47,7 +47,8 @@ test.beforeEach(async ({ app, page }) => {
 
   await openFromSettings(app, 'Backup');
   backupBytes = await createBackupFile(app, page);
-  await app.getButton('Back').click();
+  await app.getButton('I’ve saved it').click();
+  await app.getButton('Done').click();
   await app.openTab('Timeline');
 });
 

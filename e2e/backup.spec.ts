@@ -36,12 +36,18 @@ test.describe('with a record', () => {
     await expect(app.getField('Confirm password')).not.toHaveAttribute('type', 'password');
   });
 
-  test('does not count an opened share sheet as a backup', async ({ app, page }) => {
-    await createBackupFile(app, page);
-    await app.getButton('Back').click();
+  for (const [answer, age] of [
+    ['Yes, it’s saved', 'Today'],
+    ['Leave without a backup', 'Never'],
+  ] as const) {
+    test(`shows "${age}" in Settings after Back and "${answer}"`, async ({ app, page }) => {
+      await createBackupFile(app, page);
+      await app.getButton('Back').click();
+      await getSheetButton(page, answer).click();
 
-    await expect(app.getRow('Backup')).toContainText('Never');
-  });
+      await expect(app.getRow('Backup')).toContainText(age);
+    });
+  }
 
   for (const buttonName of ['I’ve saved it', 'Save to folder']) {
     test(`dates the backup in Settings after "${buttonName}"`, async ({ app, page }) => {

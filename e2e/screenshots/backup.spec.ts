@@ -35,6 +35,10 @@ test('Backup', async ({ app, page, captureScene }) => {
   await createBackupFile(app, page);
   await captureScene('backup-ready');
 
+  await app.getButton('Back').click();
+  await captureScene('backup-leave-question');
+  await getSheetButton(page, 'Not yet').click();
+
   await app.getButton('I’ve saved it').click();
   await captureScene('backup-saved');
 });

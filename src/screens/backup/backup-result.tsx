@@ -14,6 +14,8 @@ import type { CreatedBackup } from '@/lib/backup/create-backup';
 import { formatBytes, formatCount } from '@/lib/format-quantity';
 import { useAppContext } from '@/store/app-context-provider';
 
+import { UnsavedBackupGuard } from './unsaved-backup-guard';
+
 interface BackupResultProps {
   backup: CreatedBackup;
 }
@@ -65,6 +67,7 @@ export function BackupResult({ backup }: BackupResultProps): ReactElement {
       )}
       <FileCard icon="lock-closed-outline" name={file.name} detail={formatBytes(file.size)} />
       <ContentTiles counts={backup} />
+      <UnsavedBackupGuard isSaved={isSaved} onConfirmSaved={confirmSaved} />
     </TransferScreen>
   );
 }
