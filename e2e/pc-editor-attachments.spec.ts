@@ -1,4 +1,4 @@
-import type { JSHandle, Page } from '@playwright/test';
+import type { JSHandle, Page, Route } from '@playwright/test';
 
 import { createPhotoBytes, storePhoto, storeVoiceMemo } from './support/pc-editor-samples';
 import { expect, test } from './support/pc-editor-test';
@@ -119,4 +119,27 @@ test('says when a voice memo cannot be played', async ({ pc, page }) => {
   await pc.openRecord({ attachments: [voiceMemo] });
   await pc.getButton('Play').click();
   await expect(page.getByRole('alert')).toHaveText('This voice memo can’t be played here.');
+});
+
+test('a conflict says that Keep mine erases what the phone attached', async ({ pc, page }) => {
+  await pc.openRecord({ title: 'Hills' });
+  await pc.bodyField.fill('Typed on the PC');
+  await pc.editOnPhone({ attachments: [await storeVoiceMemo(pc.phone, 5)] });
+  await pc.getButton('Compare').click();
+  await expect(page.getByRole('region', { name: 'Your version' })).toContainText(
+    'erases 1 voice memo',
+  );
+});
+
+test('Keep both waits for a photo that is on its way', async ({ pc, page }) => {
+  await pc.openRecord({ title: 'Hills' });
+  const uploadRoute = new Promise<Route>((resolve) => void page.route('**/attachments', resolve));
+  await pc.bodyField.fill('Typed on the PC');
+  await pc.editOnPhone({ body: 'Typed on the phone' });
+  await pc.getButton('Compare').waitFor();
+  await chooseFiles(page, [await createPhotoBytes()]);
+  await pc.getButton('Compare').click();
+  await pc.getButton('Keep both').click();
+  await (await uploadRoute).continue();
+  await expect(pc.getButton('View photo 1')).toBeVisible();
 });

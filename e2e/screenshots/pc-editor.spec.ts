@@ -176,7 +176,12 @@ test('PC page: unsaved text @desktop', async ({ pc, page, captureScene }) => {
   await pc.getCard('Dentist').click();
   await captureScene('pc-discard');
   await pc.getButton('Keep editing').click();
-  await pc.editOnPhone({ body: MEMO_BODY.replace('[ ]', '[x]') }, MEMO_TITLE);
+  const { attachments } = await pc.getStoredRecord(MEMO_TITLE);
+  const voiceMemo = await storeVoiceMemo(pc.phone, 12);
+  await pc.editOnPhone(
+    { body: MEMO_BODY.replace('[ ]', '[x]'), attachments: [...attachments, voiceMemo] },
+    MEMO_TITLE,
+  );
   await expect(pc.getButton('Compare')).toBeVisible();
   await captureScene('pc-conflict-banner');
   await pc.getButton('Compare').click();

@@ -33,6 +33,7 @@ export function ConflictNotice({ draft, conflict }: ConflictNoticeProps): ReactE
   const dispatch = usePageDispatch();
   const { recordId, content } = draft;
   const title = CONFLICT_TITLES[conflict.kind];
+  const hasStoredAttachments = draft.baseContent.attachments.length > 0;
 
   function closeDialog(): void {
     dispatch(updateDraft({ recordId, dialog: null }));
@@ -45,8 +46,7 @@ export function ConflictNotice({ draft, conflict }: ConflictNoticeProps): ReactE
 
   function renderDialog(): ReactElement {
     if (conflict.kind !== 'changed') {
-      const attachmentNote =
-        draft.baseContent.attachments.length > 0 ? ', without its earlier attachments' : '';
+      const attachmentNote = hasStoredAttachments ? ', without its earlier attachments' : '';
       return (
         <ConfirmDialog
           title={title}
@@ -67,6 +67,7 @@ export function ConflictNotice({ draft, conflict }: ConflictNoticeProps): ReactE
       <Dialog title={title} className="dialog-wide" onDismiss={closeDialog}>
         <p className="secondary-text">
           Choose the version to keep. The differences are highlighted.
+          {hasStoredAttachments && ' If you keep both, earlier attachments stay with the phone’s.'}
         </p>
         <div className="columns">
           <RecordVersion name="Your version" content={content} otherContent={storedContent}>

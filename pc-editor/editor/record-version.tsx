@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 
 import type { DateFormatter } from '@/lib/dates/date-formatter';
 import { formatCount } from '@/lib/format-quantity';
+import { describeErasedAttachments } from '@/lib/records/describe-conflict';
 import { MOOD_NAMES, REMINDER_NAMES } from '@/lib/records/display-names';
 import type { RecordContent } from '@/lib/records/types';
 
@@ -49,6 +50,7 @@ export function RecordVersion({
 }: RecordVersionProps): ReactElement {
   const formatter = usePageSelector(selectDateFormatter);
   const textRef = useRef<HTMLDivElement>(null);
+  const warning = describeErasedAttachments(content, otherContent);
 
   useEffect(() => {
     textRef.current?.querySelector('mark')?.scrollIntoView({ block: 'nearest' });
@@ -66,6 +68,7 @@ export function RecordVersion({
           formatAsMarkdown(otherContent).split(/\r?\n/),
         )}
       </div>
+      <p className="field-error">{warning}</p>
       {children}
     </section>
   );

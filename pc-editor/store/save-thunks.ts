@@ -23,6 +23,11 @@ import {
 import { getPhoneTime, selectDraft } from './selectors';
 import type { PageThunk } from './store';
 
+const PENDING_UPLOAD_OBSTACLE: Partial<Draft> = {
+  dialog: null,
+  saveError: 'Photos are still on their way to your phone. Save again in a moment.',
+};
+
 export function findDraftIssues(draft: Draft, now: number): ValidationIssue[] {
   const storedContent = draft.baseUpdatedAt === null ? null : draft.baseContent;
   return findValidationIssues(draft.content, storedContent, now);
@@ -69,9 +74,7 @@ function findSaveObstacle(
   isSealConfirmed: boolean,
 ): Partial<Draft> | null {
   if (draft.conflict) return { dialog: 'conflict' };
-  if (draft.pendingUploadCount > 0) {
-    return { saveError: 'Photos are still on their way to your phone. Save again in a moment.' };
-  }
+  if (draft.pendingUploadCount > 0) return PENDING_UPLOAD_OBSTACLE;
   if (findDraftIssues(draft, now).length > 0) return { dialog: null };
   const isSealing = (toTimestamp(draft.content.releaseAt) ?? 0) > now;
   return isSealing && !isSealConfirmed ? { dialog: 'seal' } : null;
@@ -137,6 +140,11 @@ export function saveAsNewRecord(): PageThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
     const draft = selectDraft(getState());
     if (draft === null) return false;
+    // An upload in progress belongs to the draft's present id.
+    if (draft.pendingUploadCount > 0) {
+      dispatch(updateDraft({ recordId: draft.recordId, ...PENDING_UPLOAD_OBSTACLE }));
+      return false;
+    }
     dispatch(createRecord(draft.content.type));
     // A stored attachment belongs to one record, so only the uploads move to the new one.
     dispatch(updateContent({ ...draft.content, attachments: getUnsavedAttachments(draft) }));

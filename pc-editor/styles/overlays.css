@@ -170,9 +170,12 @@ dialog {
   }
 }
 
+/* The two versions share their rows, so a warning under one does not shift the other. */
 .record-version {
-  display: flex;
-  flex-direction: column;
+  display: grid;
+  grid-row: span 5;
+  grid-template-columns: minmax(0, 1fr);
+  grid-template-rows: subgrid;
   gap: var(--space-sm);
 
   & mark {
@@ -185,7 +188,6 @@ dialog {
 
 .version-facts {
   display: flex;
-  flex: 1;
   flex-wrap: wrap;
   column-gap: var(--space-lg);
 }

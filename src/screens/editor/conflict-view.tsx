@@ -10,6 +10,7 @@ import { ThemedText } from '@/components/primitives/themed-text';
 import { SCREEN_MARGIN, spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-dates';
 import { formatCount } from '@/lib/format-quantity';
+import { describeErasedAttachments } from '@/lib/records/describe-conflict';
 import { MOOD_NAMES, REMINDER_NAMES } from '@/lib/records/display-names';
 import type { RecordContent } from '@/lib/records/types';
 
@@ -21,7 +22,13 @@ const CONFLICT_MESSAGES: Record<Conflict['kind'], string> = {
   sealed: 'This capsule was sealed while you were editing. Your version is still here.',
 };
 
-function Version({ label, content }: { label: string; content: RecordContent }): ReactElement {
+interface VersionProps {
+  label: string;
+  content: RecordContent;
+  otherContent: RecordContent | null;
+}
+
+function Version({ label, content, otherContent }: VersionProps): ReactElement {
   const formatter = useDateFormatter();
   const { title, body, eventAt, endAt, releaseAt, mood, reminderOffsetMin, attachments } = content;
   const facts = [
@@ -34,6 +41,7 @@ function Version({ label, content }: { label: string; content: RecordContent }):
   ];
   const rows = content.checklistItems.map(({ done, text }) => `${done ? '✓' : '○'} ${text}`);
   const text = [...rows, body].join('\n').trim();
+  const warning = otherContent && describeErasedAttachments(content, otherContent);
   return (
     <>
       <SectionLabel text={label} />
@@ -51,6 +59,11 @@ function Version({ label, content }: { label: string; content: RecordContent }):
           {text !== '' && <ThemedText selectable>{text}</ThemedText>}
         </ScrollView>
       </Surface>
+      {warning && (
+        <ThemedText variant="secondary" color="danger" style={styles.warning}>
+          {warning}
+        </ThemedText>
+      )}
     </>
   );
 }
@@ -64,6 +77,7 @@ interface ConflictViewProps {
 /** Shows both versions in place of the fields. */
 export function ConflictView({ conflict, content, onChoose }: ConflictViewProps): ReactElement {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.lg;
+  const savedContent = conflict.kind === 'changed' ? conflict.record : null;
   const choices: { choice: ConflictChoice; label: string }[] =
     conflict.kind === 'changed'
       ? [
@@ -75,8 +89,10 @@ export function ConflictView({ conflict, content, onChoose }: ConflictViewProps)
   return (
     <ScrollView contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}>
       <Banner icon="git-compare-outline" message={CONFLICT_MESSAGES[conflict.kind]} />
-      <Version label="My version" content={content} />
-      {conflict.kind === 'changed' && <Version label="Saved version" content={conflict.record} />}
+      <Version label="My version" content={content} otherContent={savedContent} />
+      {savedContent && (
+        <Version label="Saved version" content={savedContent} otherContent={content} />
+      )}
       {choices.map(({ choice, label }, index) => (
         <Button
           key={choice}
@@ -94,4 +110,5 @@ export function ConflictView({ conflict, content, onChoose }: ConflictViewProps)
 const styles = StyleSheet.create({
   versionScroller: { maxHeight: 220 },
   version: { gap: spacing.xs, padding: spacing.md + 2 },
+  warning: { paddingTop: spacing.sm, paddingHorizontal: spacing.xs },
 });

@@ -1,0 +1,18 @@
+import { describeErasedAttachments } from '../describe-conflict';
+
+const FIRST_PHOTO = { id: 'first', kind: 'photo' };
+const SECOND_PHOTO = { id: 'second', kind: 'photo' };
+const VOICE_MEMO = { id: 'voice', kind: 'audio' };
+
+it('names what only the other version has, although both have one photo', () => {
+  const keptVersion = { attachments: [FIRST_PHOTO] };
+  const otherVersion = { attachments: [SECOND_PHOTO, VOICE_MEMO] };
+  expect(describeErasedAttachments(keptVersion, otherVersion)).toBe(
+    'Keeping only this version erases 1 photo and 1 voice memo.',
+  );
+});
+
+it('returns null if the kept version has every attachment', () => {
+  const keptVersion = { attachments: [FIRST_PHOTO, VOICE_MEMO] };
+  expect(describeErasedAttachments(keptVersion, { attachments: [VOICE_MEMO] })).toBeNull();
+});
