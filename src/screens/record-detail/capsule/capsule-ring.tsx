@@ -24,19 +24,21 @@ export function CapsuleRing({ elapsedFraction }: CapsuleRingProps): ReactElement
   const ring = { cx: CENTER, cy: CENTER, r: RING_RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
   return (
     <View aria-hidden style={styles.frame}>
-      <Svg width={SIZE} height={SIZE} style={styles.drawing}>
-        <Circle cx={CENTER} cy={CENTER} r={DISC_RADIUS} fill={tint} />
-        <Circle {...ring} stroke={colors.axis} />
-        <Circle
-          {...ring}
-          stroke={fill}
-          strokeLinecap="round"
-          strokeDasharray={[
-            Math.max(1, Math.round(elapsedFraction * CIRCUMFERENCE)),
-            CIRCUMFERENCE,
-          ]}
-        />
-      </Svg>
+      <View style={styles.drawing}>
+        <Svg width={SIZE} height={SIZE}>
+          <Circle cx={CENTER} cy={CENTER} r={DISC_RADIUS} fill={tint} />
+          <Circle {...ring} stroke={colors.axis} />
+          <Circle
+            {...ring}
+            stroke={fill}
+            strokeLinecap="round"
+            strokeDasharray={[
+              Math.max(1, Math.round(elapsedFraction * CIRCUMFERENCE)),
+              CIRCUMFERENCE,
+            ]}
+          />
+        </Svg>
+      </View>
       <Icon name="lock-closed" size={44} color={foreground} />
     </View>
   );
@@ -50,6 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  // A circle's stroke starts at three o'clock.
+  // A circle's stroke starts at three o'clock. On a phone, a transform in the style of `Svg` also
+  // applies to its shapes, which would rotate them out of view.
   drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

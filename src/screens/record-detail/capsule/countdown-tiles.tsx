@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Surface } from '@/components/primitives/surface';
 import { ThemedText } from '@/components/primitives/themed-text';
 import { spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { getCountdown } from '@/lib/dates/countdown';
 import { formatCount } from '@/lib/format-quantity';
 
-const MIN_TILE_WIDTH = 64;
+// The window width, at the default text size, below which the tiles form two rows.
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 312;
 
 interface CountdownTilesProps {
   remainingMs: number;
@@ -22,17 +23,12 @@ export function CountdownTiles({ remainingMs }: CountdownTilesProps): ReactEleme
       ? 'less than a minute'
       : `${formatCount(days, 'day')}, ${formatCount(hours, 'hour')}, ${formatCount(minutes, 'minute')}`;
 
-  // With large text the two pairs wrap onto separate lines.
   return (
     <View accessible role="timer" aria-label={`Opens in ${spokenTime}`} style={styles.tiles}>
-      <View style={styles.pair}>
-        <CountdownTile value={days} unit="Days" />
-        <CountdownTile value={hours} unit="Hours" />
-      </View>
-      <View style={styles.pair}>
-        <CountdownTile value={minutes} unit="Min" />
-        <CountdownTile value={seconds} unit="Sec" />
-      </View>
+      <CountdownTile value={days} unit="Days" />
+      <CountdownTile value={hours} unit="Hours" />
+      <CountdownTile value={minutes} unit="Min" />
+      <CountdownTile value={seconds} unit="Sec" />
     </View>
   );
 }
@@ -43,9 +39,9 @@ interface CountdownTileProps {
 }
 
 function CountdownTile({ value, unit }: CountdownTileProps): ReactElement {
-  const { fontScale } = useTheme();
+  const isSingleRow = useWindowDimensions().width / useTextScale() >= MIN_SINGLE_ROW_WINDOW_WIDTH;
   return (
-    <Surface style={[styles.tile, { minWidth: MIN_TILE_WIDTH * fontScale }]}>
+    <Surface style={[styles.tile, { minWidth: isSingleRow ? '20%' : '45%' }]}>
       <ThemedText variant="numericLarge">{String(value).padStart(2, '0')}</ThemedText>
       <ThemedText variant="label" color="textSecondary">
         {unit}
@@ -56,7 +52,6 @@ function CountdownTile({ value, unit }: CountdownTileProps): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  pair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
