@@ -127,6 +127,9 @@ export type FontStep = (typeof FONT_STEPS)[number];
 /** Applied on top of the operating system's text scale. */
 export const fontScales: Record<FontStep, number> = { 1: 0.9, 2: 1, 3: 1.12, 4: 1.25, 5: 1.4 };
 
+/** Caps the font step times the system's text scale, which alone reaches 3.6 on iOS. */
+export const MAX_TEXT_SCALE = 2;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 export const radii = { sm: 6, md: 10, lg: 14, xl: 22, pill: 999 } as const;
 export const SCREEN_MARGIN = spacing.lg;

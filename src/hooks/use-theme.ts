@@ -2,6 +2,7 @@ import { createContext, use } from 'react';
 
 import {
   fontScales,
+  MAX_TEXT_SCALE,
   palettes,
   textVariants,
   type ColorScheme,
@@ -15,6 +16,8 @@ export interface Theme extends Palette {
   colorScheme: ColorScheme;
   /** The user's font step as a factor. The system's text scale applies on top of it. */
   fontScale: number;
+  /** The largest system text scale that applies on top of `fontScale`. */
+  maxSystemFontScale: number;
   getTextStyle(variant: TextVariant): TextVariantStyle;
 }
 
@@ -24,6 +27,7 @@ export function createTheme(colorScheme: ColorScheme, fontStep: FontStep): Theme
     ...palettes[colorScheme],
     colorScheme,
     fontScale,
+    maxSystemFontScale: MAX_TEXT_SCALE / fontScale,
     getTextStyle(variant) {
       const style = textVariants[variant];
       return {

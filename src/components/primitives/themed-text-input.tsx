@@ -16,13 +16,14 @@ export function ThemedTextInput({
   style,
   ...inputProps
 }: ThemedTextInputProps): ReactElement {
-  const { colors, colorScheme, getTextStyle } = useTheme();
+  const { colors, colorScheme, getTextStyle, maxSystemFontScale } = useTheme();
   const { lineHeight, ...fontStyle } = getTextStyle(variant);
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.link}
       keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={maxSystemFontScale}
       {...inputProps}
       style={[
         styles.input,

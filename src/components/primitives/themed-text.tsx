@@ -15,6 +15,12 @@ export function ThemedText({
   style,
   ...textProps
 }: ThemedTextProps): ReactElement {
-  const { colors, getTextStyle } = useTheme();
-  return <Text {...textProps} style={[getTextStyle(variant), { color: colors[color] }, style]} />;
+  const { colors, getTextStyle, maxSystemFontScale } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={maxSystemFontScale}
+      {...textProps}
+      style={[getTextStyle(variant), { color: colors[color] }, style]}
+    />
+  );
 }

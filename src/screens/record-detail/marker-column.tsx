@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
-import { useTheme } from '@/hooks/use-theme';
+import { spacing, textVariants } from '@/constants/theme';
+import { useTextScale } from '@/hooks/use-text-scale';
 
 export const MARKER_COLUMN_WIDTH = spacing.xxxl;
 
@@ -12,11 +12,8 @@ interface MarkerColumnProps {
 
 /** Centers a bullet, number or check mark on the first line of the body text beside it. */
 export function MarkerColumn({ children }: MarkerColumnProps): ReactElement {
-  const { lineHeight } = useTheme().getTextStyle('body');
-  const { fontScale: systemFontScale } = useWindowDimensions();
-  return (
-    <View style={[styles.column, { minHeight: lineHeight * systemFontScale }]}>{children}</View>
-  );
+  const minHeight = textVariants.body.lineHeight * useTextScale();
+  return <View style={[styles.column, { minHeight }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { fontFamilies, spacing } from '@/constants/theme';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { useTheme } from '@/hooks/use-theme';
 import type { TableRow } from '@/lib/markdown/blocks/types';
 
@@ -16,8 +17,8 @@ interface TableBlockProps extends PanelPieceProps {
 
 /** Columns have equal widths, so the pieces of a long table line up. A wide table scrolls. */
 export function TableBlock({ rows, isFirst, isLast }: TableBlockProps): ReactElement {
-  const { colors, fontScale } = useTheme();
-  const width = (rows[0]?.cells.length ?? 1) * MIN_COLUMN_WIDTH * fontScale;
+  const { colors } = useTheme();
+  const width = (rows[0]?.cells.length ?? 1) * MIN_COLUMN_WIDTH * useTextScale();
   return (
     <PanelPiece isFirst={isFirst} isLast={isLast}>
       <ScrollView
