@@ -31,7 +31,10 @@ export function EditorInput({
   const input = useRef<TextInput>(null);
   const lastSelection = useRef({ start: inputProps.value.length, end: inputProps.value.length });
   useEffect(() => {
-    if (requestedSelection) input.current?.focus();
+    if (!requestedSelection) return;
+    // iOS reports no selection change for a selection that the app sets.
+    lastSelection.current = requestedSelection;
+    input.current?.focus();
   }, [requestedSelection]);
 
   // A field that regains the focus with an unchanged selection reports no selection change.
@@ -53,6 +56,8 @@ export function EditorInput({
   return (
     <ThemedTextInput
       ref={input}
+      // While its screen is being pushed, a field has no window and `focus` opens no keyboard.
+      autoFocus={requestedSelection !== undefined}
       multiline
       scrollEnabled={false}
       textAlignVertical="top"
