@@ -22,8 +22,6 @@ export interface SheetPanelProps {
   children: ReactNode;
   /** Stays in view below the content. */
   footer?: ReactNode;
-  /** Pass false if the content scrolls by itself, as a virtualized list does. */
-  isScrollable?: boolean;
   onClose(): void;
   openFraction: SharedValue<number>;
 }
@@ -32,7 +30,6 @@ export function SheetPanel({
   title,
   children,
   footer,
-  isScrollable = true,
   onClose,
   openFraction,
 }: SheetPanelProps): ReactElement {
@@ -77,18 +74,14 @@ export function SheetPanel({
             </ThemedText>
           </View>
         </GestureDetector>
-        {isScrollable ? (
-          <ScrollView
-            tabIndex={0}
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
+        <ScrollView
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
         {footer !== undefined && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </GestureHandlerRootView>

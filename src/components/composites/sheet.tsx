@@ -5,6 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppLockGate } from '@/components/containers/app-lock-gate';
 import { timings } from '@/components/motion';
+import { useAppNavigation } from '@/hooks/use-app-navigation';
 
 import { SheetPanel, type SheetPanelProps } from './sheet-panel';
 
@@ -17,7 +18,10 @@ export interface SheetProps extends Omit<SheetPanelProps, 'openFraction'> {
   onHidden?(): void;
 }
 
-/** The bottom sheet. `onClose` reports a tap on the scrim, a drag down, or Android's Back. */
+/**
+ * The bottom sheet. `onClose` reports a tap on the scrim, a drag down, Android's Back, or that
+ * another screen has opened.
+ */
 export function Sheet({ isVisible, onHidden, ...panelProps }: SheetProps): ReactElement {
   // Stays true during the closing animation.
   const [isPresented, setIsPresented] = useState(isVisible);
@@ -38,6 +42,13 @@ export function Sheet({ isVisible, onHidden, ...panelProps }: SheetProps): React
     );
   }, [isVisible, isPresented, openFraction]);
 
+  // On iOS a modal stays above the screen that a notification opens, and would seem to belong to it.
+  const navigation = useAppNavigation();
+  const { onClose } = panelProps;
+  useEffect(() => {
+    if (isVisible) return navigation.addListener('blur', () => onClose());
+  }, [isVisible, navigation, onClose]);
+
   // Only iOS removes a modal asynchronously, and it reports that through `onDismiss`.
   const isDismissalReported = Platform.OS === 'ios';
   const wasPresented = useRef(false);
@@ -54,7 +65,7 @@ export function Sheet({ isVisible, onHidden, ...panelProps }: SheetProps): React
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={panelProps.onClose}
+      onRequestClose={onClose}
       onDismiss={isDismissalReported ? onHidden : undefined}
     >
       <AppLockGate>

@@ -46,8 +46,7 @@ interface AppLockGateProps {
  */
 export function AppLockGate({ children }: AppLockGateProps): ReactElement {
   const { colors } = useTheme();
-  const { state } = useAppLock();
-  const isHidden = state === 'locked' || state === 'covered';
+  const { state, isHidden } = useAppLock();
   return (
     <>
       <View

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/composites/button';
 import { spacing } from '@/constants/theme';
+import { useAppLock } from '@/hooks/use-app-lock';
 import { useReportFailure } from '@/hooks/use-report-failure';
 import type { OutgoingFile } from '@/lib/transfer/temporary-files';
 import { useAppContext } from '@/store/app-context-provider';
@@ -40,7 +41,11 @@ export function OutgoingFileButtons({ file, onSaved }: OutgoingFileButtonsProps)
     if (isSaved) onSaved();
   }
 
-  const shareOnMount = useEffectEvent(() => void shareFile());
+  // A system sheet lies above the lock screen, where anyone could send the file.
+  const { isHidden } = useAppLock();
+  const shareOnMount = useEffectEvent(() => {
+    if (!isHidden) void shareFile();
+  });
   useEffect(() => shareOnMount(), []);
 
   return (

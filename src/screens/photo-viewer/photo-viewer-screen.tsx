@@ -21,9 +21,8 @@ import { getFittedSize } from './zoom-geometry';
 /** Light icons for the dark viewer, unless the lock screen or another screen covers it. */
 function ViewerStatusBar(): ReactElement | null {
   const isFocused = useIsFocused();
-  const { state } = useAppLock();
-  const isCovered = !isFocused || state === 'locked' || state === 'covered';
-  return isCovered ? null : <StatusBar style="light" />;
+  const { isHidden } = useAppLock();
+  return isFocused && !isHidden ? <StatusBar style="light" /> : null;
 }
 
 /** It is dark in both themes, so that nothing around a photo outshines it. */
