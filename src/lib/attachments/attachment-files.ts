@@ -46,7 +46,7 @@ export async function removeUnreferencedFiles(context: AppContext, paths: string
   }
 }
 
-/** Keeps the files that an open Editor or a running backup needs, even if their record loses them. */
+/** Keeps the files that an open Editor, a backup or an export needs after their record lost them. */
 export class FileLease {
   private readonly paths = new Set<string>();
 

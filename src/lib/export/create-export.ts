@@ -1,4 +1,5 @@
 import type { AppContext } from '@/lib/app-context';
+import { FileLease } from '@/lib/attachments/attachment-files';
 import { toDayKey } from '@/lib/dates/local-days';
 import { toTimestamp } from '@/lib/dates/timestamps';
 import { queryRecords } from '@/lib/records/read-records';
@@ -42,6 +43,7 @@ export async function getExportCounts({ database, services }: AppContext): Promi
 async function writeArchive(
   context: AppContext,
   monitor: TransferMonitor,
+  fileLease: FileLease,
   zip: ZipWriter,
 ): Promise<Omit<ExportResult, 'file'>> {
   const now = context.services.clock.now();
@@ -66,6 +68,7 @@ async function writeArchive(
         }));
         const bytes = encoder.encode(formatRecordFile(record, attachments));
         await zip.addBytes(namer.getRecordName(record), toTimestamp(record.updatedAt), bytes);
+        fileLease.addPaths(record.attachments.map(({ filePath }) => filePath));
         allAttachments.push(...attachments);
         counts.recordCount += 1;
         await monitor.advance(0);
@@ -91,10 +94,11 @@ export async function createExport(
   const monitor = new TransferMonitor(clock, options);
   await requireAvailableSpace(files, (await getStoredTotals(context)).byteCount);
   const name = `daystrand-export-${toDayKey(clock.now())}.zip`;
+  const fileLease = new FileLease(context);
   const { file, result } = await writeOutgoingFile(
     files,
     { kind: 'export', name, mimeType: 'application/zip' },
-    (sink) => writeArchive(context, monitor, new ZipWriter(sink)),
-  );
+    (sink) => writeArchive(context, monitor, fileLease, new ZipWriter(sink)),
+  ).finally(() => fileLease.release());
   return { ...result, file };
 }

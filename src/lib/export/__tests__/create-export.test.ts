@@ -1,6 +1,7 @@
 import { strFromU8, strToU8, unzipSync } from 'fflate';
 
 import { createExport, getExportCounts } from '@/lib/export/create-export';
+import { deleteRecord } from '@/lib/records/delete-record';
 import type { AttachmentContent } from '@/lib/records/types';
 import { TransferCancelledError } from '@/lib/transfer/transfer-monitor';
 
@@ -103,6 +104,18 @@ describe('createExport', () => {
     const context = await createContextWith([{ attachments: [VOICE_MEMO] }]);
 
     expect(await createExport(context)).toMatchObject({ audioCount: 0, missingFileCount: 1 });
+  });
+
+  it('includes the file of a record that is deleted after the snapshot', async () => {
+    const context = await createContextWith([{ id: 'memo', attachments: [VOICE_MEMO] }]);
+    const { files } = context.services;
+    await files.writeBytes(VOICE_MEMO.filePath, strToU8('sound'));
+    jest.spyOn(files, 'getSize').mockImplementationOnce(async (path) => {
+      await deleteRecord(context, 'memo');
+      return files.getSize(path);
+    });
+
+    expect(await createExport(context)).toMatchObject({ audioCount: 1, missingFileCount: 0 });
   });
 
   it('leaves no file when cancelled', async () => {
