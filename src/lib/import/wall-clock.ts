@@ -1,5 +1,7 @@
 import dayjs from 'dayjs';
 
+import { clampToRecordYears, toIsoString } from '@/lib/dates/timestamps';
+
 // dayjs's timezone plugin would patch date arithmetic for the whole app. This needs only `format`.
 const formatsByZone = new Map<string, Intl.DateTimeFormat | null>();
 
@@ -38,5 +40,5 @@ export function keepWallClock(isoString: string, timeZone: string): string {
   wallClock.setSeconds(date.getSeconds(), date.getMilliseconds());
   // In the hour that a clock change repeats, `wallClock` is always the first occurrence.
   const isSameWallClock = formatWallClock(wallClock) === formatWallClock(date);
-  return isSameWallClock ? isoString : wallClock.toISOString();
+  return isSameWallClock ? isoString : toIsoString(clampToRecordYears(wallClock.getTime()));
 }

@@ -24,6 +24,12 @@ describe('Daylio import', () => {
     ]);
   });
 
+  it('reads a file in which a note holds a Markdown table', async () => {
+    const file = createDaylioFile('2024-03-14,14 March,Thursday,14:03,rad,,,"|a|b|\n|---|---|"');
+
+    expect((await importFile(file)).records).toMatchObject([{ mood: 5 }]);
+  });
+
   it.each([
     [
       'a byte-order mark, CRLF and blank rows',

@@ -25,14 +25,14 @@ const DEFAULT_MOODS = new Map<string, Mood>([
 type ColumnName = (typeof USED_COLUMNS)[number] | (typeof DATE_COLUMNS)[number];
 
 export function findDaylioHeader(text: string): CsvHeader | null {
-  // A Markdown table that tracks moods is a note, not an export.
-  if (/^\|[ :]*-{2,}/m.test(text)) return null;
-  return findCsvHeader(
+  const header = findCsvHeader(
     text,
     (names) =>
       (names.includes('mood') || names.includes('fulldate')) &&
       names.filter((name) => KNOWN_COLUMNS.has(name)).length >= MIN_KNOWN_COLUMN_COUNT,
   );
+  // A Markdown table that tracks moods is a note, not an export.
+  return header?.delimiter === '|' && /^\|[ :]*-{2,}/m.test(text) ? null : header;
 }
 
 function findMissingColumns({ columnNames }: CsvHeader): string[] {
