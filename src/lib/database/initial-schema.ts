@@ -123,13 +123,15 @@ CREATE TRIGGER count_deleted_label AFTER DELETE ON record_labels BEGIN
 END;
 
 -- search-terms.ts has already split the words, so only spaces may separate them here. The default
--- categories would split at combining marks and drop emoji.
+-- categories would split at combining marks and drop emoji. facet-terms.ts describes facets.
 CREATE VIRTUAL TABLE record_search_index USING fts5 (
-  title, content,
+  title, content, facets,
   tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M* S* P* C*'",
   prefix = '1 2 3'
 );
 INSERT INTO record_search_index (record_search_index, rank) VALUES ('secure-delete', 1);
+-- Secure-delete looks up each term in every segment, and merging in pairs halves their number.
+INSERT INTO record_search_index (record_search_index, rank) VALUES ('automerge', 2);
 
 -- content is a RecordContent as JSON. base_updated_at is null for a record that was never saved.
 CREATE TABLE drafts (

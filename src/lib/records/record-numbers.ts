@@ -12,23 +12,37 @@ export function getLastNumberOfMinute(eventAt: number): number {
   return getFirstNumberOfMinute(eventAt) + NUMBERS_PER_MINUTE - 1;
 }
 
-/** Returns a function that gives out an unused number for any of `eventTimes`. */
-export async function createNumberAllocator(
+interface RecordPosition {
+  id: string;
+  eventAt: number;
+}
+
+interface NumberRow {
+  firstNumber: number;
+  storedNumber: number | null;
+  lastUsedNumber: number | null;
+}
+
+/** Returns a number for each record. A stored record keeps its own while its minute is the same. */
+export async function assignRecordNumbers(
   transaction: SqlExecutor,
-  eventTimes: number[],
-): Promise<(eventAt: number) => number> {
-  const rows = await transaction.query<{ firstNumber: number; nextNumber: number | null }>(
-    `SELECT value AS firstNumber,
-       (SELECT max(record_number) + 1 FROM records
-        WHERE record_number >= value AND record_number < value + ${NUMBERS_PER_MINUTE}) AS nextNumber
-     FROM json_each(?)`,
-    [JSON.stringify([...new Set(eventTimes.map(getFirstNumberOfMinute))])],
+  records: RecordPosition[],
+): Promise<number[]> {
+  const isInMinute = `record_number >= firstNumber
+    AND record_number < firstNumber + ${NUMBERS_PER_MINUTE}`;
+  const rows = await transaction.query<NumberRow>(
+    `SELECT firstNumber,
+       (SELECT record_number FROM records WHERE id = recordId AND ${isInMinute}) AS storedNumber,
+       (SELECT max(record_number) FROM records WHERE ${isInMinute}) AS lastUsedNumber
+     FROM (SELECT key, value ->> 0 AS recordId, value ->> 1 AS firstNumber FROM json_each(?))
+     ORDER BY key`,
+    [JSON.stringify(records.map(({ id, eventAt }) => [id, getFirstNumberOfMinute(eventAt)]))],
   );
-  const nextNumbers = new Map(rows.map((row) => [row.firstNumber, row.nextNumber]));
-  return (eventAt) => {
-    const firstNumber = getFirstNumberOfMinute(eventAt);
-    const recordNumber = nextNumbers.get(firstNumber) ?? firstNumber;
-    nextNumbers.set(firstNumber, recordNumber + 1);
-    return recordNumber;
-  };
+  const lastAssignedNumbers = new Map<number, number>();
+  return rows.map(({ firstNumber, storedNumber, lastUsedNumber }) => {
+    if (storedNumber !== null) return storedNumber;
+    const lastNumber = lastAssignedNumbers.get(firstNumber) ?? lastUsedNumber ?? firstNumber - 1;
+    lastAssignedNumbers.set(firstNumber, lastNumber + 1);
+    return lastNumber + 1;
+  });
 }

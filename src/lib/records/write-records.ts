@@ -3,10 +3,12 @@ import { listFilePaths } from '@/lib/attachments/attachment-files';
 import type { SqlExecutor } from '@/lib/database/database';
 import { insertRows } from '@/lib/database/insert-rows';
 import { toTimestamp } from '@/lib/dates/timestamps';
+import { listFacetTerms } from '@/lib/search/facet-terms';
+import { clearIndex, replaceIndexRows, type SearchIndexRow } from '@/lib/search/search-index';
 
 import type { PreparedRecord } from './prepare-record';
 import { getNotifyAt } from './record-content';
-import { createNumberAllocator } from './record-numbers';
+import { assignRecordNumbers } from './record-numbers';
 import type { AttachmentContent } from './types';
 
 type FilePathRow = Pick<AttachmentContent, 'filePath' | 'thumbnailPath'>;
@@ -78,15 +80,19 @@ function toLabelRows(record: PreparedRecord) {
   ];
 }
 
+function toIndexRow(record: PreparedRecord, recordNumber: number): SearchIndexRow {
+  return {
+    rowid: recordNumber,
+    title: record.indexedTitle,
+    content: record.indexedContent,
+    facets: listFacetTerms(record).join(' '),
+  };
+}
+
 async function removeRecordRows(transaction: SqlExecutor, recordIds: string[]): Promise<string[]> {
   const parameters = [JSON.stringify(recordIds)];
   const files = await transaction.query<FilePathRow>(
     `${SELECT_FILE_PATHS} WHERE record_id ${IN_ID_LIST}`,
-    parameters,
-  );
-  await transaction.query(
-    `DELETE FROM record_search_index
-     WHERE rowid IN (SELECT record_number FROM records WHERE id ${IN_ID_LIST})`,
     parameters,
   );
   await transaction.query(`DELETE FROM records WHERE id ${IN_ID_LIST}`, parameters);
@@ -103,18 +109,24 @@ export async function writeRecords(
   records: PreparedRecord[],
 ): Promise<string[]> {
   const recordIds = records.map((record) => record.id);
+  const recordNumbers = await assignRecordNumbers(
+    transaction,
+    records.map(({ id, eventAt }) => ({ id, eventAt: toTimestamp(eventAt) })),
+  );
+  // FTS5 flushes its write buffer whenever a rowid is lower than the one before it.
+  const numberedRecords = records
+    .map((record, index) => ({ record, recordNumber: recordNumbers[index]! }))
+    .sort((first, second) => first.recordNumber - second.recordNumber);
+  await replaceIndexRows(
+    transaction,
+    recordIds,
+    numberedRecords.map(({ record, recordNumber }) => toIndexRow(record, recordNumber)),
+  );
+
   const previousFilePaths = await removeRecordRows(transaction, recordIds);
   await transaction.query(`DELETE FROM deleted_records WHERE id ${IN_ID_LIST}`, [
     JSON.stringify(recordIds),
   ]);
-
-  const eventTimes = records.map((record) => toTimestamp(record.eventAt));
-  const allocateNumber = await createNumberAllocator(transaction, eventTimes);
-  // FTS5 flushes its write buffer whenever a rowid is lower than the one before it.
-  const numberedRecords = records
-    .map((record) => ({ record, recordNumber: allocateNumber(toTimestamp(record.eventAt)) }))
-    .sort((first, second) => first.recordNumber - second.recordNumber);
-
   await insertRows(
     transaction,
     'records',
@@ -123,15 +135,6 @@ export async function writeRecords(
   await insertRows(transaction, 'checklist_items', records.flatMap(toChecklistRows));
   await insertRows(transaction, 'attachments', records.flatMap(toAttachmentRows));
   await insertRows(transaction, 'record_labels', records.flatMap(toLabelRows));
-  await insertRows(
-    transaction,
-    'record_search_index',
-    numberedRecords.map(({ record, recordNumber }) => ({
-      rowid: recordNumber,
-      title: record.indexedTitle,
-      content: record.indexedContent,
-    })),
-  );
   return previousFilePaths;
 }
 
@@ -140,6 +143,7 @@ export async function eraseRecord(transaction: SqlExecutor, recordId: string): P
   await transaction.query('INSERT INTO deleted_records SELECT id FROM records WHERE id = ?', [
     recordId,
   ]);
+  await replaceIndexRows(transaction, [recordId], []);
   return removeRecordRows(transaction, [recordId]);
 }
 
@@ -148,15 +152,6 @@ export async function eraseAllRecords(transaction: SqlExecutor): Promise<string[
   const files = await transaction.query<FilePathRow>(SELECT_FILE_PATHS);
   await transaction.query('INSERT INTO deleted_records SELECT id FROM records');
   await transaction.query('DELETE FROM records');
-
-  // With secure-delete, FTS5 rewrites index pages for each word of each row. Dropping is linear.
-  const definitions = await transaction.query<{ sql: string }>(
-    "SELECT sql FROM sqlite_schema WHERE name = 'record_search_index'",
-  );
-  await transaction.query('DROP TABLE record_search_index');
-  for (const { sql } of definitions) await transaction.query(sql);
-  await transaction.query(
-    "INSERT INTO record_search_index (record_search_index, rank) VALUES ('secure-delete', 1)",
-  );
+  await clearIndex(transaction);
   return listFilePaths(files);
 }

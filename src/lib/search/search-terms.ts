@@ -9,7 +9,7 @@ const VARIATION_SELECTOR = /[\uFE00-\uFE0F]/g;
  * Returns the words of `text`, separated by spaces, with compatibility forms and case folded.
  * The index's tokenizer then removes Latin accents.
  */
-function foldWords(text: string): string {
+export function foldWords(text: string): string {
   const foldedText = normalizeUnicode(text, 'NFKC').toLowerCase().replace(VARIATION_SELECTOR, '');
   return foldedText.match(WORD_OR_SYMBOL)?.join(' ') ?? '';
 }

@@ -5,11 +5,12 @@ import { TIMELINE_ORDER } from '@/lib/records/read-cards';
 import { getFirstNumberOfMinute, getLastNumberOfMinute } from '@/lib/records/record-numbers';
 import { IS_OPEN_CONDITION } from '@/lib/records/record-rows';
 import type { LabelKind } from '@/lib/records/types';
+import { listFacetTerms } from '@/lib/search/facet-terms';
 import { toMatchExpression } from '@/lib/search/search-terms';
 import type { SqlValue } from '@/services/sql';
 
 import type { TimelinePosition } from './timeline-cursor';
-import type { TimelineFilter } from './timeline-filter';
+import { EMPTY_FILTER, type TimelineFilter } from './timeline-filter';
 
 interface SqlFragment {
   sql: string;
@@ -78,48 +79,67 @@ function selectByLabel(request: PageRequest, { kind, name }: Label, now: number)
   );
 }
 
-/**
- * Matches arrive ordered by minute only. The first query finds the minute in which the page ends,
- * and the returned one sorts the matches down to that minute.
- */
-async function selectBySearch(
+function listFilterFacets({ type, tag, person }: TimelineFilter): string[] {
+  const terms = listFacetTerms({
+    type,
+    tags: tag === null ? [] : [tag],
+    people: person === null ? [] : [person],
+  });
+  return terms.map((term) => `"${term}"`);
+}
+
+/** A sealed capsule is found by its title alone. SQLite runs the subquery at most once. */
+function requireVisibleMatch(wordExpression: string, now: number): SqlFragment {
+  const capsuleFacets = listFilterFacets({ ...EMPTY_FILTER, type: 'capsule' });
+  return createFragment(
+    `(${IS_OPEN_CONDITION} OR +hit.rowid IN (SELECT rowid FROM record_search_index(?)))`,
+    now,
+    [`title : (${wordExpression})`, ...capsuleFacets].join(' AND '),
+  );
+}
+
+/** Matches arrive ordered by minute only, so a page that ends inside a minute has to sort it. */
+async function selectByMatch(
   context: AppContext,
   request: PageRequest,
-  matchExpression: string,
+  wordExpression: string | null,
   now: number,
 ): Promise<SqlFragment> {
-  const source = `FROM record_search_index(?) AS hit
-    CROSS JOIN records ON records.record_number = hit.rowid`;
-  // A sealed capsule is found by its title alone.
-  const sealCondition = `(${IS_OPEN_CONDITION}
-    OR EXISTS (SELECT 1 FROM record_search_index(?) WHERE rowid = hit.rowid))`;
-  const conditions = [
-    createFragment(sealCondition, now, `title : (${matchExpression})`),
-    ...listConditions(request, RECORD_KEY, now),
-  ];
+  const { filter, position, rowCount } = request;
+  const phrases = listFilterFacets(filter);
+  const conditions = listConditions(request, RECORD_KEY, now);
+  if (wordExpression !== null) {
+    phrases.push(wordExpression);
+    conditions.push(requireVisibleMatch(wordExpression, now));
+  }
   // JavaScript numbers are bound as REAL, and FTS5 seeks only to an INTEGER rowid.
-  if (request.position !== null) {
-    const lastNumber = getLastNumberOfMinute(request.position.eventAt);
+  if (position !== null) {
+    const lastNumber = getLastNumberOfMinute(position.eventAt);
     conditions.push(createFragment('hit.rowid <= CAST(? AS INTEGER)', lastNumber));
   }
-  function selectMatches(column: string, tail: string): SqlFragment {
-    const { sql, parameters } = createSelect(`${column} ${source}`, conditions, tail);
-    return { sql, parameters: [matchExpression, ...parameters] };
+  function selectMatches(columns: string, tail: string): SqlFragment {
+    const head = `${columns} FROM record_search_index(?) AS hit
+      CROSS JOIN records ON records.record_number = hit.rowid`;
+    const { sql, parameters } = createSelect(head, conditions, tail);
+    return { sql, parameters: [phrases.join(' '), ...parameters] };
   }
 
-  const boundaryQuery = selectMatches(
-    'records.event_at',
-    `ORDER BY hit.rowid DESC LIMIT 1 OFFSET ${request.rowCount - 1}`,
+  const { sql, parameters } = selectMatches(
+    'records.id, records.event_at',
+    `ORDER BY hit.rowid DESC LIMIT ${rowCount + 1}`,
   );
-  const [boundary] = await context.database.query<{ event_at: number }>(
-    boundaryQuery.sql,
-    boundaryQuery.parameters,
-  );
-  if (boundary) {
-    const firstNumber = getFirstNumberOfMinute(boundary.event_at);
-    conditions.push(createFragment('hit.rowid >= CAST(? AS INTEGER)', firstNumber));
+  const matches = await context.database.query<{ id: string; event_at: number }>(sql, parameters);
+  const [lastMinute, nextMinute] = matches
+    .slice(rowCount - 1)
+    .map((match) => getFirstNumberOfMinute(match.event_at));
+  if (nextMinute === undefined || nextMinute !== lastMinute) {
+    return createFragment(
+      'SELECT record_number FROM records WHERE id IN (SELECT value FROM json_each(?))',
+      JSON.stringify(matches.slice(0, rowCount).map(({ id }) => id)),
+    );
   }
-  return selectMatches('record_number', `ORDER BY ${TIMELINE_ORDER} LIMIT ${request.rowCount}`);
+  conditions.push(createFragment('hit.rowid >= CAST(? AS INTEGER)', nextMinute));
+  return selectMatches('record_number', `ORDER BY ${TIMELINE_ORDER} LIMIT ${rowCount}`);
 }
 
 export async function createPageSelection(
@@ -127,8 +147,11 @@ export async function createPageSelection(
   request: PageRequest,
 ): Promise<SqlFragment> {
   const now = context.services.clock.now();
-  const matchExpression = toMatchExpression(request.filter.query);
-  if (matchExpression !== null) return selectBySearch(context, request, matchExpression, now);
+  const wordExpression = toMatchExpression(request.filter.query);
+  // Only the search index can intersect two filters without visiting every record of one.
+  if (wordExpression !== null || listFilterFacets(request.filter).length > 1) {
+    return selectByMatch(context, request, wordExpression, now);
+  }
 
   const [label] = listLabels(request.filter);
   if (label) return selectByLabel(request, label, now);

@@ -35,6 +35,10 @@ it.each([
   [{}, () => true],
   [{ type: 'idea' }, (record) => record.type === 'idea'],
   [{ tag: 'red' }, (record) => record.body.includes('#red')],
+  [
+    { tag: 'red', type: 'idea' },
+    (record) => record.type === 'idea' && record.body.includes('#red'),
+  ],
   [{ query: 'apple' }, (record) => record.body.includes('apple')],
   [
     { query: 'apple', type: 'memo', tag: 'red', person: 'sam' },
@@ -78,6 +82,17 @@ it('combines a tag and a person with AND', async () => {
   await createRecord(context, { title: 'Tag', body: '#trip' });
   await createRecord(context, { title: 'Person', body: '@sam' });
   expect(await listTitles(context, { tag: 'trip', person: 'sam' })).toEqual(['Both']);
+});
+
+it('tells apart tags that differ only by an accent when it combines filters', async () => {
+  await createRecord(context, { title: 'Accent', body: '#café' });
+  await createRecord(context, { title: 'Plain', body: '#cafe' });
+  expect(await listTitles(context, { tag: 'café', type: 'memo' })).toEqual(['Accent']);
+});
+
+it.each(['"', '\0', 'a b', ''])('finds nothing for the tag %j and a type', async (tag) => {
+  await createRecord(context, { body: '#trip' });
+  expect(await listTitles(context, { tag, type: 'memo' })).toEqual([]);
 });
 
 it('rejects a malformed cursor', async () => {

@@ -36,6 +36,8 @@ it.each([
 
 it.each([
   ['afe', 'Café'],
+  ['memo', 'Buy milk'],
+  [':memo', 'Buy milk'],
   ['milk eggs', 'Buy milk'],
   ['milk OR eggs', 'Buy milk'],
   ['北开', '明天去北京开会'],
