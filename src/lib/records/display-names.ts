@@ -59,7 +59,8 @@ function trimTrailingLabels(text: string): string {
 export function getCardText(card: RecordCardData): CardText {
   if (card.sealed) return { heading: card.title || TYPE_NAMES.capsule, excerpt: '' };
   const ownHeading = card.title || (card.mood === null ? '' : MOOD_NAMES[card.mood]);
-  const bodyText = ownHeading === '' ? card.preview : `${card.firstLine} ${card.preview}`.trim();
+  const lines = ownHeading === '' ? [card.preview] : [card.firstLine, card.preview];
+  const bodyText = lines.filter(Boolean).join(card.checklistItemCount > 0 ? ' · ' : ' ');
   return {
     heading: ownHeading || card.firstLine || TYPE_NAMES[card.type],
     excerpt: trimTrailingLabels(card.summary ?? bodyText),

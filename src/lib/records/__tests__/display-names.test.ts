@@ -2,7 +2,7 @@ import { listTimeline } from '@/lib/timeline/list-timeline';
 
 import { createTestContext } from '../../../../dev/node/create-test-context';
 import { getCardText } from '../display-names';
-import { createRecord } from './record-helpers';
+import { createItems, createRecord } from './record-helpers';
 
 let context;
 beforeEach(async () => {
@@ -16,6 +16,11 @@ it.each([
   [{ type: 'capsule', body: 'Sealed' }, 'Time capsule', ''],
   [{ title: 'Trip', body: 'Leave early. #travel @sam' }, 'Trip', 'Leave early.'],
   [{ title: 'Trip', body: 'Leave with @sam' }, 'Trip', 'Leave with @sam'],
+  [
+    { title: 'Pack', checklistItems: createItems('Tent', 'Map', 'Hat') },
+    'Pack',
+    'Tent · Map · Hat',
+  ],
 ])('shows %j on a card as %j and %j', async (fields, heading, excerpt) => {
   await createRecord(context, fields);
   const [card] = (await listTimeline(context)).records;
