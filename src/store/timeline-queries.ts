@@ -1,6 +1,7 @@
 import type { AppContext } from '@/lib/app-context';
-import { getHiddenUpcoming, listTimeline, type TimelinePage } from '@/lib/timeline/list-timeline';
+import { getHiddenUpcoming, listTimeline } from '@/lib/timeline/list-timeline';
 import { isFilterEmpty, type TimelineFilter } from '@/lib/timeline/timeline-filter';
+import { toTimelineRows, type TimelineRow } from '@/lib/timeline/timeline-rows';
 
 import { api } from './api';
 
@@ -9,7 +10,10 @@ interface TimelineView {
   isUpcomingExpanded: boolean;
 }
 
-interface TimelineViewPage extends TimelinePage {
+interface TimelineViewPage {
+  /** Built here, so that a further page does not format the dates of those before it again. */
+  rows: TimelineRow[];
+  nextCursor: string | null;
   /** Repeated here because the previous view's pages stay on screen while the next ones load. */
   view: TimelineView;
   /** On the first page of the unfiltered timeline: the records that collapsing hides. */
@@ -21,13 +25,12 @@ async function loadPage(
   view: TimelineView,
   cursor: string | null,
 ): Promise<TimelineViewPage> {
-  if (cursor !== null || !isFilterEmpty(view.filter)) {
-    return { ...(await listTimeline(context, view.filter, cursor)), view, collapsibleCount: 0 };
-  }
-  const hidden = await getHiddenUpcoming(context);
-  const firstCursor = view.isUpcomingExpanded ? null : hidden.cursor;
-  const page = await listTimeline(context, view.filter, firstCursor);
-  return { ...page, view, collapsibleCount: hidden.recordCount };
+  const isCollapsible = cursor === null && isFilterEmpty(view.filter);
+  const hidden = isCollapsible ? await getHiddenUpcoming(context) : null;
+  const startCursor = hidden && !view.isUpcomingExpanded ? hidden.cursor : cursor;
+  const { records, nextCursor } = await listTimeline(context, view.filter, startCursor);
+  const collapsibleCount = hidden?.recordCount ?? 0;
+  return { rows: toTimelineRows(records), nextCursor, view, collapsibleCount };
 }
 
 export const { useListTimelineInfiniteQuery } = api.injectEndpoints({

@@ -16,3 +16,14 @@ export function toTimelineRows(cards: RecordCardData[]): TimelineRow[] {
   }
   return rows;
 }
+
+/** Concatenates the rows of consecutive pages. A day that spans pages keeps its first header. */
+export function joinTimelineRows(pages: TimelineRow[][]): TimelineRow[] {
+  let previousDay: DayKey | null = null;
+  return pages.flat().filter((row) => {
+    if (row.kind === 'record') return true;
+    const isRepeated = row.day === previousDay;
+    previousDay = row.day;
+    return !isRepeated;
+  });
+}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useLiveQuery } from '@/hooks/use-live-query';
 import { isFilterEmpty, type TimelineFilter } from '@/lib/timeline/timeline-filter';
-import { toTimelineRows, type TimelineRow } from '@/lib/timeline/timeline-rows';
+import { joinTimelineRows, type TimelineRow } from '@/lib/timeline/timeline-rows';
 import { useAppSelector } from '@/store/store';
 import { useListTimelineInfiniteQuery } from '@/store/timeline-queries';
 
@@ -30,12 +30,12 @@ export function useTimeline(): Timeline {
     useListTimelineInfiniteQuery({ filter, isUpcomingExpanded }),
   );
   const firstPage = data?.pages[0];
-  const rows = toTimelineRows(data?.pages.flatMap((page) => page.records) ?? []);
+  const rows = joinTimelineRows(data?.pages.map((page) => page.rows) ?? []);
 
   function getStatus(): TimelineStatus {
     if (isError) return 'failed';
     if (!firstPage) return 'loading';
-    if (firstPage.records.length > 0) return 'content';
+    if (rows.length > 0) return 'content';
     return isFilterEmpty(firstPage.view.filter) ? 'empty' : 'noResults';
   }
 
