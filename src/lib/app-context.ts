@@ -4,8 +4,9 @@ import { openDatabase, type Database } from './database/database';
 import { createEmitter, type Emitter } from './emitter';
 
 /** `time` is a change that writes nothing: a resume, midnight, or a capsule's release. */
-export type DataChange =
-  { cause: 'write' | 'draft' | 'settings' | 'time' } | { cause: 'delete'; recordIds: string[] };
+export interface DataChange {
+  cause: 'write' | 'draft' | 'settings' | 'time';
+}
 
 /** The first parameter of every `lib/` function that reads or writes data. */
 export interface AppContext {

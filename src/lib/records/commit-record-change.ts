@@ -1,4 +1,4 @@
-import type { AppContext, DataChange } from '@/lib/app-context';
+import type { AppContext } from '@/lib/app-context';
 import { removeUnreferencedFiles } from '@/lib/attachments/attachment-files';
 import type { SqlExecutor } from '@/lib/database/database';
 import { logError } from '@/lib/log-error';
@@ -8,7 +8,8 @@ export interface RecordChange<Result> {
   result: Result;
   /** Files that the changed rows referred to. Those that nothing needs any more are removed. */
   previousFilePaths: string[];
-  deletedRecordIds?: string[];
+  /** The write-ahead log then holds copies of erased records, and is truncated. */
+  hasErasedRecords?: boolean;
 }
 
 /**
@@ -20,19 +21,16 @@ export async function commitRecordChange<Result>(
   work: (transaction: SqlExecutor) => Promise<RecordChange<Result>>,
 ): Promise<Result> {
   const { database, services } = context;
-  const { result, previousFilePaths, deletedRecordIds } = await database.runTransaction(
+  const { result, previousFilePaths, hasErasedRecords } = await database.runTransaction(
     async (transaction) => {
       await storeChangeTime(transaction, services.clock.now());
       return work(transaction);
     },
   );
-  const change: DataChange = deletedRecordIds
-    ? { cause: 'delete', recordIds: deletedRecordIds }
-    : { cause: 'write' };
-  context.changes.emit(change);
+  context.changes.emit({ cause: 'write' });
 
   await removeUnreferencedFiles(context, previousFilePaths);
-  if (deletedRecordIds) {
+  if (hasErasedRecords) {
     await database.truncateLog().catch((error: unknown) => logError('log truncation', error));
   }
   return result;

@@ -17,7 +17,7 @@ export function deleteRecord(
 ): Promise<void> {
   return commitRecordChange(context, async (transaction) => ({
     result: undefined,
-    deletedRecordIds: [recordId],
+    hasErasedRecords: true,
     previousFilePaths: [
       ...(await eraseRecord(transaction, recordId)),
       ...(shouldKeepDraft ? [] : await removeDraftRow(transaction, recordId)),

@@ -88,11 +88,8 @@ export function replaceAllRecords(
   records: IncomingRecord[],
 ): Promise<void> {
   return commitRecordChange(context, async (transaction) => {
-    const incomingIds = new Set(records.map((record) => record.id));
-    const storedRows = await transaction.query<{ id: string }>('SELECT id FROM records');
-    const deletedRecordIds = storedRows.map((row) => row.id).filter((id) => !incomingIds.has(id));
     const previousFilePaths = await eraseAllRecords(transaction);
     await writeInBatches(transaction, monitor, records);
-    return { result: undefined, previousFilePaths, deletedRecordIds };
+    return { result: undefined, previousFilePaths, hasErasedRecords: true };
   });
 }
