@@ -70,7 +70,8 @@ export function splitEntry(entry: ImportEntry, id: string): PlannedRecord[] {
 
   const checklistItems = splitChecklistItems(entry, id);
   const plainTexts = [title, ...checklistItems.map((item) => item.text)];
-  const tagLine = labels.length > 0 ? formatTagLine(labels, findTagNames(body, plainTexts)) : '';
+  const tagLine =
+    labels.length > 0 ? formatTagLine(labels, findTagNames(labels, body, plainTexts)) : '';
   const bodies = splitBody(body, tagLine);
   const itemLists = splitList(checklistItems, MAX_CHECKLIST_ITEM_COUNT);
   const photos = entry.attachments.filter((attachment) => attachment.kind === 'photo');

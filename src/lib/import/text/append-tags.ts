@@ -9,10 +9,12 @@ function toTagName(label: string): string {
   return normalizeLabelName(label.match(LABEL_WORD)?.join('_') ?? '');
 }
 
-/** The tags that a record with this text has already. `plainTexts` are its title and rows. */
-export function findTagNames(body: string, plainTexts: string[]): Set<string> {
-  // Most bodies have no marker, and need not be parsed.
-  const bodyLabels = /[#＃]/.test(body) ? extractBodyText(body).labels : [];
+/** Which of `labels` a record with this text has as tags. `plainTexts` are its title and rows. */
+export function findTagNames(labels: string[], body: string, plainTexts: string[]): Set<string> {
+  // Most bodies do not name any of the labels, and need not be parsed.
+  const normalizedBody = normalizeLabelName(body).replaceAll('＃', '#');
+  const hasCandidate = labels.some((label) => normalizedBody.includes(`#${toTagName(label)}`));
+  const bodyLabels = hasCandidate ? extractBodyText(body).labels : [];
   const plainLabels = plainTexts.flatMap((text) => splitLabels(text)).map(({ label }) => label);
   return new Set(
     [...bodyLabels, ...plainLabels].flatMap((label) => (label?.kind === 'tag' ? label.name : [])),
