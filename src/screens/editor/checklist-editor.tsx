@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/primitives/icon';
@@ -18,6 +18,9 @@ import { getRowFieldId, type EditorState, type UpdateEditor } from './editor-sta
 import { getIssueItemId } from './field-errors';
 import { useDragState } from './use-row-drag';
 
+// More than the first screen shows. Each row has a text field, a gesture and an animated style.
+const INITIAL_ROW_COUNT = 20;
+
 interface ChecklistEditorProps {
   state: EditorState;
   issues: ValidationIssue[];
@@ -27,6 +30,8 @@ interface ChecklistEditorProps {
 export function ChecklistEditor({ state, issues, update }: ChecklistEditorProps): ReactElement {
   const { crypto } = useAppContext().services;
   const items = state.content.checklistItems;
+  const shouldMountAllRows = useDeferredValue(true, false);
+  const mountedItems = shouldMountAllRows ? items : items.slice(0, INITIAL_ROW_COUNT);
   const dragState = useDragState();
   const [heightsById, setHeightsById] = useState<Record<string, number>>({});
   useEffect(
@@ -35,7 +40,9 @@ export function ChecklistEditor({ state, issues, update }: ChecklistEditorProps)
   );
 
   function storeHeight(itemId: string, height: number): void {
-    setHeightsById((heights) => ({ ...heights, [itemId]: height }));
+    setHeightsById((heights) =>
+      height === (heights[itemId] ?? MIN_TOUCH_SIZE) ? heights : { ...heights, [itemId]: height },
+    );
   }
 
   function addRows(texts: string[], afterId?: string): void {
@@ -45,7 +52,7 @@ export function ChecklistEditor({ state, issues, update }: ChecklistEditorProps)
 
   return (
     <Surface style={styles.list}>
-      {items.map((item, index) => {
+      {mountedItems.map((item, index) => {
         const issue = issues.find((candidate) => getIssueItemId(candidate) === item.id);
         return (
           <ChecklistRow
