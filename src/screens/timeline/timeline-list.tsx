@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { AxisHeader } from '@/components/composites/axis-row';
 import { NEW_RECORD_BUTTON_CLEARANCE } from '@/components/containers/new-record-button';
@@ -58,11 +58,15 @@ export function TimelineList({ timeline }: TimelineListProps): ReactElement {
   return (
     <VirtualList
       ref={list}
+      testID="timeline-list"
       data={rows}
       renderItem={renderRow}
       getItemType={(row) => row.kind}
       onEndReached={timeline.loadNextPage}
       onEndReachedThreshold={1}
+      // Only a drag ends typing: the scroll to the top after each search keystroke must not.
+      keyboardDismissMode="none"
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
