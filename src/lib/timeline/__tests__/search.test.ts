@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createItems, createRecord, listTitles } from '@/lib/records/__tests__/record-helpers';
 
