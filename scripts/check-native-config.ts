@@ -180,6 +180,16 @@ test('both platforms follow the system theme', () => {
   );
 });
 
+// The text is English. Mirroring swaps `left` and `right` but not transforms or SVG coordinates,
+// which breaks the photo viewer, the seek bar and the heatmap.
+test('neither platform mirrors the layout for a right-to-left language', () => {
+  assert.match(readProjectFile(INFO_PLIST_PATH), /ExpoLocalization_supportsRTL<\/key>\s*<false/);
+  assert.match(
+    readProjectFile('android/app/src/main/res/values/strings.xml'),
+    /"ExpoLocalization_supportsRTL"[^>]*>false</,
+  );
+});
+
 for (const platform of ['android', 'apple'] as const) {
   const listPackageNames = (): string[] =>
     runAutolinking<ExpoModules>('resolve', platform).modules.map((module) => module.packageName);
