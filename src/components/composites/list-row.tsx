@@ -25,7 +25,7 @@ export function ListRow({
   description,
   value,
   valueColor = 'textSecondary',
-  accessory = <Icon name="chevron-forward" size={18} />,
+  accessory,
   ...touchableProps
 }: ListRowProps): ReactElement {
   return (
@@ -52,7 +52,7 @@ export function ListRow({
           </ThemedText>
         )}
       </View>
-      {accessory}
+      {accessory ?? <Icon name="chevron-forward" size={18} />}
     </Touchable>
   );
 }

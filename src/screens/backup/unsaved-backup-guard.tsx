@@ -27,7 +27,7 @@ export function UnsavedBackupGuard({
   });
 
   function confirmLeaving(): void {
-    confirmedAction.current ??= pendingAction;
+    if (pendingAction) confirmedAction.current = pendingAction;
     setPendingAction(null);
   }
 

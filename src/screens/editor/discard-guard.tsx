@@ -61,7 +61,7 @@ export function DiscardGuard({ session, content, isAttaching }: DiscardGuardProp
       cancelLabel="Cancel"
       isDestructive
       onConfirm={() => {
-        confirmedAction.current ??= pendingAction;
+        if (pendingAction) confirmedAction.current = pendingAction;
         setPendingAction(null);
       }}
       onCancel={() => setPendingAction(null)}
