@@ -4,7 +4,7 @@ import { openDatabase, type Database } from './database/database';
 import { createEmitter, type Emitter } from './emitter';
 
 /** `time` is a change that writes nothing: a resume, midnight, or a capsule's release. */
-export interface DataChange {
+interface DataChange {
   cause: 'write' | 'draft' | 'settings' | 'time';
 }
 

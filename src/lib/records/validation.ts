@@ -23,7 +23,7 @@ export interface LimitIssue {
   actual: number;
 }
 
-export interface RuleIssue {
+interface RuleIssue {
   code:
     | 'empty'
     | 'moodRequired'

@@ -24,7 +24,7 @@ export function getRowFieldId(item: ChecklistItemContent): FieldId {
   return `row:${item.id}`;
 }
 
-export function getFieldText(content: RecordContent, fieldId: FieldId): string {
+function getFieldText(content: RecordContent, fieldId: FieldId): string {
   if (fieldId === 'title' || fieldId === 'body') return content[fieldId];
   return content.checklistItems.find((item) => getRowFieldId(item) === fieldId)?.text ?? '';
 }
