@@ -43,6 +43,19 @@ test('mounts fewer than 40 cards through 40 pages of 10,000 records', async ({ a
   expect(await getMaxCardCount()).toBeLessThanOrEqual(MAX_MOUNTED_CARD_COUNT);
 });
 
+test('mounts fewer than 40 cards while a record covers a scrolled list', async ({ app, page }) => {
+  await app.open({ recordCount: 1000 });
+  await loadPages(page, 10);
+  const getMaxCardCount = await trackMountedCards(page);
+
+  await page.getByTestId('record-card').last().click();
+  await app.getButton('Edit').waitFor();
+  await app.getButton('Back').click();
+  await expect(app.getButton('New record')).toBeVisible();
+
+  expect(await getMaxCardCount()).toBeLessThanOrEqual(MAX_MOUNTED_CARD_COUNT);
+});
+
 test('keeps the cursor in the search field when results scroll to the top', async ({
   app,
   page,

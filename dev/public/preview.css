@@ -93,3 +93,9 @@ textarea {
 .notifications strong {
   display: block;
 }
+
+/* A covered screen keeps its size on a phone. Without one, a virtual list mounts every row. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
