@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { toTimestamp } from '@/lib/dates/timestamps';
@@ -88,6 +89,8 @@ export function useSave({
     if (isRunning.current) return;
     isRunning.current = true;
     setStatus('saving');
+    // Text that is typed from now on would not be saved.
+    Keyboard.dismiss();
     task().then(() => navigation.goBack(), handleFailure);
   }
 
