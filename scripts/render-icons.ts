@@ -1,4 +1,4 @@
-// Renders the PNG files that app.json names from assets/mark.svg: `npx tsx scripts/render-icons.ts`.
+// Renders the PNG files that app.json names from assets/mark.svg: `npm run icons`.
 import { join } from 'node:path';
 import sharp from 'sharp';
 

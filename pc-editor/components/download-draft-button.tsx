@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'react-redux';
 
-import type { RecordContent } from '@/lib/records/types';
-
+import { formatAsMarkdown } from '../editor/format-as-markdown';
 import { selectDraft, selectHasUnsavedChanges } from '../store/selectors';
 import { usePageSelector, type PageState } from '../store/store';
 import { Button } from './button';
 
 const FILE_NAME = 'daystrand-unsaved.md';
-
-export function formatAsMarkdown({ title, checklistItems, body }: RecordContent): string {
-  const rows = checklistItems.map(({ text, done }) => `- [${done ? 'x' : ' '}] ${text}`);
-  return [title && `# ${title}`, rows.join('\n'), body].filter(Boolean).join('\n\n');
-}
 
 /** The way out for typed text when the phone does not come back at this address. */
 export function DownloadDraftButton(): ReactElement | null {

@@ -1,14 +1,14 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 
+import { countAttachments, describeAttachmentCounts } from '@/lib/attachments/attachment-counts';
 import type { DateFormatter } from '@/lib/dates/date-formatter';
-import { formatCount } from '@/lib/format-quantity';
 import { describeErasedAttachments } from '@/lib/records/describe-conflict';
 import { MOOD_NAMES, REMINDER_NAMES } from '@/lib/records/display-names';
 import type { RecordContent } from '@/lib/records/types';
 
-import { formatAsMarkdown } from '../components/download-draft-button';
 import { selectDateFormatter } from '../store/selectors';
 import { usePageSelector } from '../store/store';
+import { formatAsMarkdown } from './format-as-markdown';
 
 interface RecordVersionProps {
   name: string;
@@ -19,16 +19,13 @@ interface RecordVersionProps {
 
 function listFacts(content: RecordContent, formatter: DateFormatter): string[] {
   const { eventAt, endAt, releaseAt, reminderOffsetMin, mood, attachments } = content;
-  const photoCount = attachments.filter(({ kind }) => kind === 'photo').length;
-  const audioCount = attachments.length - photoCount;
   return [
     formatter.formatDateTime(eventAt),
     endAt !== null && `Ends ${formatter.formatDateTime(endAt)}`,
     releaseAt !== null && `Opens ${formatter.formatDateTime(releaseAt)}`,
     reminderOffsetMin !== null && `Reminder: ${REMINDER_NAMES[reminderOffsetMin]}`,
     mood !== null && `Mood: ${MOOD_NAMES[mood]}`,
-    photoCount > 0 && formatCount(photoCount, 'photo'),
-    audioCount > 0 && formatCount(audioCount, 'voice memo'),
+    ...describeAttachmentCounts(countAttachments(attachments)),
   ].filter((fact) => fact !== false);
 }
 

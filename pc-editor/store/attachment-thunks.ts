@@ -1,3 +1,4 @@
+import { getRemainingPhotoCount } from '@/lib/attachments/attachment-counts';
 import { MAX_UPLOAD_BYTES } from '@/lib/pc-link/api-types';
 import { MAX_PHOTO_COUNT } from '@/lib/records/limits';
 import type { AttachmentContent } from '@/lib/records/types';
@@ -52,8 +53,10 @@ export function addPhotos(files: File[]): PageThunk<Promise<void>> {
     const draft = selectDraft(getState());
     if (draft === null) return;
     const { recordId, content, pendingUploadCount } = draft;
-    const photoCount = content.attachments.filter(({ kind }) => kind === 'photo').length;
-    const availableCount = Math.max(MAX_PHOTO_COUNT - photoCount - pendingUploadCount, 0);
+    const availableCount = Math.max(
+      getRemainingPhotoCount(content.attachments) - pendingUploadCount,
+      0,
+    );
     const photoFiles = files.filter((file) => findFileProblem(file) === null);
     const acceptedFiles = photoFiles.slice(0, availableCount);
 

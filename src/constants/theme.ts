@@ -3,7 +3,7 @@ import type { RecordType } from '@/lib/records/types';
 
 export type ColorScheme = 'light' | 'dark';
 
-export interface TypeColors {
+interface TypeColors {
   /** Text and icons; at least 4.5:1 on `tint` and on every surface. */
   foreground: string;
   tint: string;

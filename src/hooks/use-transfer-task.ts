@@ -1,6 +1,7 @@
 import { useEffect, useId, useRef, useState } from 'react';
 
 import { formatBytes } from '@/lib/format-quantity';
+import { setKeepAwake } from '@/lib/keep-awake';
 import { logError } from '@/lib/log-error';
 import { InsufficientSpaceError, isDiskFullError } from '@/lib/transfer/available-space';
 import {
@@ -53,12 +54,6 @@ export function useTransferTask(messages: ErrorMessages): TransferTask {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  function setKeepAwake(isEnabled: boolean): Promise<void> {
-    return system
-      .setKeepAwake(keepAwakeTag, isEnabled)
-      .catch((error: unknown) => logError('keep-awake change', error));
-  }
-
   async function run(work: (options: TransferOptions) => Promise<void>): Promise<void> {
     if (controllerRef.current) return;
     const controller = new AbortController();
@@ -66,14 +61,14 @@ export function useTransferTask(messages: ErrorMessages): TransferTask {
     setFailure(null);
     setIsCancelling(false);
     setProgress({ stage: 'prepare', percent: null });
-    await setKeepAwake(true);
+    await setKeepAwake(system, keepAwakeTag, true);
     await work({ signal: controller.signal, onProgress: setProgress }).catch((error: unknown) => {
       if (error instanceof TransferCancelledError) return;
       setFailure({ error, message: getErrorMessage(error, messages) });
     });
     controllerRef.current = null;
     setProgress(null);
-    await setKeepAwake(false);
+    await setKeepAwake(system, keepAwakeTag, false);
   }
 
   function cancel(): void {

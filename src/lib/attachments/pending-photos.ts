@@ -3,9 +3,9 @@ import { listDrafts, storeDraft } from '@/lib/records/drafts';
 import { startNewRecord } from '@/lib/records/start-edit';
 import type { AttachmentContent, RecordEdit } from '@/lib/records/types';
 
+import { getRemainingPhotoCount } from './attachment-counts';
 import type { CaptureNotice } from './capture-listener';
 import { importPickedPhotos } from './import-picked-photos';
-import { getRemainingPhotoCount } from './photo-capture';
 
 const openRecordIds = new Set<string>();
 

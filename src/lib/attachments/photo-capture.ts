@@ -1,9 +1,9 @@
 import type { AppContext } from '@/lib/app-context';
 import { logError } from '@/lib/log-error';
-import { MAX_PHOTO_COUNT } from '@/lib/records/limits';
 import type { AttachmentContent } from '@/lib/records/types';
 import type { PickedFile } from '@/services/files';
 
+import { getRemainingPhotoCount } from './attachment-counts';
 import { removeUnreferencedFiles } from './attachment-files';
 import type { CaptureListener } from './capture-listener';
 import { importPickedPhotos } from './import-picked-photos';
@@ -27,10 +27,6 @@ interface PhotoRequest {
 }
 
 const IDLE_STATE: PhotoCaptureState = { status: 'idle', processedCount: 0, totalCount: 0 };
-
-export function getRemainingPhotoCount(attachments: AttachmentContent[]): number {
-  return MAX_PHOTO_COUNT - attachments.filter(({ kind }) => kind === 'photo').length;
-}
 
 /** Turns one selection from the library or the camera at a time into attachments. */
 export class PhotoCapture {

@@ -1,4 +1,5 @@
 import type { AppContext } from '@/lib/app-context';
+import { setKeepAwake } from '@/lib/keep-awake';
 import { logError } from '@/lib/log-error';
 import type { RecordedAudio, Recording, RecordingStatus } from '@/services/audio';
 
@@ -92,7 +93,7 @@ export class VoiceCapture {
   }
 
   private async recordAudio(): Promise<RecordedAudio | null> {
-    const { audio, lifecycle } = this.context.services;
+    const { audio, lifecycle, system } = this.context.services;
     this.state.update({ status: 'preparing' });
     acquireAudioFocus(audio, this.stop);
     const recording = await audio.startRecording(MAX_RECORDING_DURATION_SEC, (status) =>
@@ -100,7 +101,7 @@ export class VoiceCapture {
     );
     this.recording = recording;
     this.state.update({ status: 'recording' });
-    this.setKeepAwake(true);
+    void setKeepAwake(system, KEEP_AWAKE_TAG, true);
     const removeListener = lifecycle.addListener((state) => {
       if (state === 'background') recording.stop();
     });
@@ -110,18 +111,12 @@ export class VoiceCapture {
     } finally {
       this.recording = null;
       removeListener();
-      this.setKeepAwake(false);
+      void setKeepAwake(system, KEEP_AWAKE_TAG, false);
     }
   }
 
   private handleStatus({ durationSec, levelDecibels }: RecordingStatus): void {
     const level = Math.min(Math.max(1 - levelDecibels / MIN_LEVEL_DECIBELS, 0), 1);
     this.state.update({ durationSec, levels: [...this.state.get().levels.slice(1), level] });
-  }
-
-  private setKeepAwake(isEnabled: boolean): void {
-    this.context.services.system
-      .setKeepAwake(KEEP_AWAKE_TAG, isEnabled)
-      .catch((error: unknown) => logError(`setting keep-awake to ${isEnabled}`, error));
   }
 }

@@ -1,4 +1,5 @@
 import type { AppContext } from '@/lib/app-context';
+import { countAttachments } from '@/lib/attachments/attachment-counts';
 import { compareRecords, type RecordComparison } from '@/lib/transfer/compare-records';
 import { getStoredTotals, type ContentCounts } from '@/lib/transfer/stored-totals';
 
@@ -33,11 +34,9 @@ export async function previewRestore(
 ): Promise<RestorePreview> {
   const attachments = records.flatMap((record) => record.attachments);
   const savedAttachments = attachments.filter(({ filePath }) => entries.has(filePath));
-  const photoCount = savedAttachments.filter(({ kind }) => kind === 'photo').length;
   return {
     recordCount: records.length,
-    photoCount,
-    audioCount: savedAttachments.length - photoCount,
+    ...countAttachments(savedAttachments),
     missingFileCount: attachments.length - savedAttachments.length,
     merge: toMergeCounts(await compareRecords(context.database, records)),
     storedRecordCount: (await getStoredTotals(context)).recordCount,

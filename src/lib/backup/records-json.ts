@@ -111,7 +111,9 @@ export async function parseRecordsJson(
     rows.push(parseValue(rowSchema, value, `checklistItems[${index}]`));
     await afterItem();
   }
-  for (const { recordId, id, text, done } of rows.sort((a, b) => a.order - b.order)) {
+  for (const { recordId, id, text, done } of rows.sort(
+    (first, second) => first.order - second.order,
+  )) {
     getOwner(recordId, `checklist item ${id}`).checklistItems.push({ id, text, done });
   }
 

@@ -1,5 +1,6 @@
 import type { AppContext } from '@/lib/app-context';
 import { createEmitter } from '@/lib/emitter';
+import { setKeepAwake } from '@/lib/keep-awake';
 import { logError } from '@/lib/log-error';
 import { createTaskQueue } from '@/lib/task-queue';
 import type { NetworkInterface } from '@/services/network';
@@ -54,12 +55,6 @@ export function createPcLinkController(context: AppContext): PcLinkController {
     }
   }
 
-  function setKeepAwake(isEnabled: boolean): Promise<void> {
-    return services.system
-      .setKeepAwake(KEEP_AWAKE_TAG, isEnabled)
-      .catch((error: unknown) => logError(`setKeepAwake(${isEnabled})`, error));
-  }
-
   async function endRun(stopReason: StopReason | null): Promise<void> {
     const run = currentRun;
     currentRun = null;
@@ -67,7 +62,7 @@ export function createPcLinkController(context: AppContext): PcLinkController {
     if (!run) return;
     run.stopWatchers();
     await run.server.close().catch((error: unknown) => logError('PC Link shutdown', error));
-    await setKeepAwake(false);
+    await setKeepAwake(services.system, KEEP_AWAKE_TAG, false);
   }
 
   function endRunAfterError(error: unknown): Promise<void> {
@@ -130,7 +125,7 @@ export function createPcLinkController(context: AppContext): PcLinkController {
     if (!localInterface) return endRun(null);
     currentRun = createRun(localInterface);
     await currentRun.server.listen();
-    await setKeepAwake(true);
+    await setKeepAwake(services.system, KEEP_AWAKE_TAG, true);
     setState({ status: 'on', ...currentRun.server.getInfo() });
   }
 

@@ -30,7 +30,10 @@ interface EntryHeader {
 }
 
 function packFields(fields: Field[], ...suffixes: Uint8Array[]): Uint8Array {
-  const lengths = [...fields.map(([byteCount]) => byteCount), ...suffixes.map((s) => s.length)];
+  const lengths = [
+    ...fields.map(([byteCount]) => byteCount),
+    ...suffixes.map((suffix) => suffix.length),
+  ];
   const bytes = new Uint8Array(lengths.reduce((sum, length) => sum + length, 0));
   const view = new DataView(bytes.buffer);
   let offset = 0;
