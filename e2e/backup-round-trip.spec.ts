@@ -6,8 +6,6 @@ import { addPhotos, createPhotoFiles, getPhotoTiles } from './support/attachment
 import {
   chooseBackupFile,
   createBackupFile,
-  getSheetButton,
-  openFromSettings,
   openPreview,
   requestReplaceAll,
   submitRestorePassword,
@@ -24,7 +22,7 @@ async function deleteRecords(app: AppDriver, page: Page, titles: string[]): Prom
   for (const title of titles) {
     await openRecordDetail(page, title);
     await app.getButton('Delete').click();
-    await getSheetButton(page, 'Delete').click();
+    await app.getSheetButton('Delete').click();
     await expect(app.getButton('Back')).toBeHidden();
     await expect(page.getByTestId('record-card').filter({ hasText: title })).toBeHidden();
   }
@@ -45,7 +43,7 @@ test.beforeEach(async ({ app, page }) => {
   await addPhotos(page, await createPhotoFiles(1));
   await app.saveRecord();
 
-  await openFromSettings(app, 'Backup');
+  await app.openFromSettings('Backup');
   backupBytes = await createBackupFile(app, page);
   await app.getButton('I’ve saved it').click();
   await app.getButton('Done').click();
@@ -74,7 +72,7 @@ test('Acceptance check 11: Replace all brings back 5 deleted records and the pho
 
   await openPreview(app, page, backupBytes);
   await requestReplaceAll(app, page);
-  await getSheetButton(page, 'Replace all').click();
+  await app.getSheetButton('Replace all').click();
   await app.getButton('Open Timeline').click();
 
   await expectRecordsAndPhoto(page);
@@ -83,7 +81,7 @@ test('Acceptance check 11: Replace all brings back 5 deleted records and the pho
 test('Acceptance check 11: a wrong password leaves the data unchanged', async ({ app, page }) => {
   await deleteRecords(app, page, OTHER_TITLES);
 
-  await openFromSettings(app, 'Restore');
+  await app.openFromSettings('Restore');
   await chooseBackupFile(app, page, backupBytes);
   await submitRestorePassword(app, 'wrong password');
 

@@ -1,18 +1,12 @@
 import { expect, test } from './support/app-test';
-import {
-  createBackupFile,
-  getSheetButton,
-  openFromSettings,
-  SNAPSHOT_PAGE_SQL,
-  submitBackupForm,
-} from './support/backup';
+import { createBackupFile, SNAPSHOT_PAGE_SQL, submitBackupForm } from './support/backup';
 
 const DAY_MS = 24 * 60 * 60_000;
 
 test.describe('with a record', () => {
   test.beforeEach(async ({ app }) => {
     await app.open({ records: [{ title: 'Harbour walk' }] });
-    await openFromSettings(app, 'Backup');
+    await app.openFromSettings('Backup');
   });
 
   test('asks for at least 6 characters', async ({ app, page }) => {
@@ -43,7 +37,7 @@ test.describe('with a record', () => {
     test(`shows "${age}" in Settings after Back and "${answer}"`, async ({ app, page }) => {
       await createBackupFile(app, page);
       await app.getButton('Back').click();
-      await getSheetButton(page, answer).click();
+      await app.getSheetButton(answer).click();
 
       await expect(app.getRow('Backup')).toContainText(age);
     });
@@ -94,7 +88,7 @@ test.describe('with a record', () => {
 
     test('goes on after Back and "Keep going"', async ({ app, page }) => {
       await app.getButton('Back').click();
-      await getSheetButton(page, 'Keep going').click();
+      await app.getSheetButton('Keep going').click();
       await app.configure({ sqlFault: null });
 
       await expect(page.getByRole('heading', { name: 'Now save the file' })).toBeVisible();
@@ -102,7 +96,7 @@ test.describe('with a record', () => {
 
     test('leaves after Back and "Stop"', async ({ app, page }) => {
       await app.getButton('Back').click();
-      await getSheetButton(page, 'Stop').click();
+      await app.getSheetButton('Stop').click();
 
       await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
     });

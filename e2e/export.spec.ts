@@ -3,13 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import type { TestFile } from '@/lib/import/__tests__/test-files';
 
 import { expect, test } from './support/app-test';
-import {
-  chooseFile,
-  createExportFile,
-  finishImport,
-  openExport,
-  openImport,
-} from './support/import-export';
+import { chooseFile, createExportFile, finishImport } from './support/import-export';
 
 /** Photos are encoded again on import, so only their names are compared. */
 function readComparableEntries(file: TestFile): [name: string, text: string][] {
@@ -26,7 +20,7 @@ test('says that it is not encrypted and leaves sealed capsules out', async ({ ap
       { type: 'capsule', title: 'For later', releaseAt: '2030-01-01T00:00:00.000Z' },
     ],
   });
-  await openExport(app);
+  await app.openFromSettings('Export');
 
   await expect(page.getByText('Not encrypted')).toBeVisible();
   await expect(page.getByText('1 sealed capsule left out')).toBeVisible();
@@ -38,14 +32,14 @@ test('says that it is not encrypted and leaves sealed capsules out', async ({ ap
 
 test('an export imported on an empty phone exports the same files', async ({ app, page }) => {
   await app.open({ sample: 'demo' });
-  await openExport(app);
+  await app.openFromSettings('Export');
   const firstFile = await createExportFile(app, page);
 
   await app.open();
-  await openImport(app);
+  await app.openFromSettings('Import');
   await chooseFile(app, page, firstFile);
   await finishImport(app);
-  await openExport(app);
+  await app.openFromSettings('Export');
   const secondFile = await createExportFile(app, page);
 
   expect(readComparableEntries(secondFile)).toEqual(readComparableEntries(firstFile));

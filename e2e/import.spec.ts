@@ -8,19 +8,13 @@ import {
 
 import { createTestImage } from '../dev/node/create-test-image';
 import { expect, test } from './support/app-test';
-import {
-  chooseFace,
-  chooseFile,
-  finishImport,
-  getCountTile,
-  openImport,
-} from './support/import-export';
+import { chooseFace, chooseFile, finishImport, getCountTile } from './support/import-export';
 
 const NOTE = createFile('2021-06-15 Old town.md', 'Wet cobbles.');
 
 test.beforeEach(async ({ app }) => {
   await app.open();
-  await openImport(app);
+  await app.openFromSettings('Import');
 });
 
 test('imports a Day One zip with its photo', async ({ app, page }) => {
@@ -96,7 +90,7 @@ test('has nothing to add when the same file is chosen again', async ({ app, page
   await chooseFile(app, page, NOTE);
   await finishImport(app);
 
-  await openImport(app);
+  await app.openFromSettings('Import');
   await chooseFile(app, page, NOTE);
 
   await expect(page.getByText('1 record in this file is already on this phone')).toBeVisible();

@@ -1,5 +1,5 @@
-import { createRows } from './support/pc-editor-samples';
 import { expect, test } from './support/pc-editor-test';
+import { createChecklistItems } from './support/record-detail';
 
 for (const [typeName, type] of [
   ['Memo', 'memo'],
@@ -59,7 +59,7 @@ test('refuses an empty record at the body field', async ({ pc }) => {
 test.describe('to-do', () => {
   const PACKING_LIST = {
     type: 'todo',
-    checklistItems: createRows('Passport', 'Charger', 'Shoes'),
+    checklistItems: createChecklistItems(['Passport', 'Charger', 'Shoes']),
   } as const;
 
   test('Enter adds rows, and saving drops the blank one', async ({ pc, page }) => {

@@ -1,5 +1,5 @@
-import { createRows } from './support/pc-editor-samples';
 import { expect, test } from './support/pc-editor-test';
+import { createChecklistItems } from './support/record-detail';
 
 const TWO_MEMOS = [
   { title: 'Garden', eventAt: '2027-03-17T09:00:00.000Z' },
@@ -61,7 +61,9 @@ test('loads the timeline on a retry after a failure', async ({ pc, page }) => {
 });
 
 test('shows checklist progress on a card', async ({ pc }) => {
-  await pc.connect([{ type: 'todo', checklistItems: createRows('x Oats', 'Milk', 'Tea') }]);
+  await pc.connect([
+    { type: 'todo', checklistItems: createChecklistItems(['Oats', 'Milk', 'Tea'], 1) },
+  ]);
   await expect(pc.cards).toContainText('1 of 3 done');
 });
 

@@ -1,13 +1,7 @@
 // The server runs in the preview's tab, and the PC's tab reaches it through the relay.
 import { getWrongPin } from '../dev/pc-link/create-test-pc-link';
 import { expect, test } from './support/app-test';
-import {
-  getPcLinkSwitch,
-  openPcLinkScreen,
-  openPcTab,
-  submitPin,
-  turnOnPcLink,
-} from './support/pc-link';
+import { getPcLinkSwitch, openPcTab, submitPin, turnOnPcLink } from './support/pc-link';
 
 const MINUTE_MS = 60_000;
 
@@ -16,7 +10,7 @@ test('Acceptance check 9: a title edited on the PC shows in the phone’s Timeli
   page,
 }) => {
   await app.open({ records: [{ title: 'Groceries' }] });
-  await openPcLinkScreen(app);
+  await app.openFromSettings('PC Link');
   const { url, pin } = await turnOnPcLink(page);
   const pcPage = await openPcTab(page, url);
   await submitPin(pcPage, pin);
@@ -41,7 +35,7 @@ test('Acceptance check 10: five wrong PINs block the sixth attempt for five minu
 }) => {
   allowConsoleError(/status of 401/);
   await app.open();
-  await openPcLinkScreen(app);
+  await app.openFromSettings('PC Link');
   const { url, pin } = await turnOnPcLink(page);
   const pcPage = await openPcTab(page, url);
 
@@ -64,7 +58,7 @@ test('Acceptance check 10: five wrong PINs block the sixth attempt for five minu
 test('asks for Wi-Fi until there is a local network', async ({ app, page }) => {
   const notice = page.getByText('Connect to Wi-Fi or turn on tethering');
   await app.open({ network: { interfaces: [] } });
-  await openPcLinkScreen(app);
+  await app.openFromSettings('PC Link');
 
   await getPcLinkSwitch(page).click();
   await expect(notice).toBeVisible();
@@ -76,7 +70,7 @@ test('asks for Wi-Fi until there is a local network', async ({ app, page }) => {
 
 test('leads back from the header indicator, which ends with the server', async ({ app, page }) => {
   await app.open();
-  await openPcLinkScreen(app);
+  await app.openFromSettings('PC Link');
   await turnOnPcLink(page);
   await app.getButton('Back').click();
   await expect(app.getRow('PC Link')).toContainText('On');
@@ -95,7 +89,7 @@ test('keeps its address and sessions over a short time in the background', async
   request,
 }) => {
   await app.open();
-  await openPcLinkScreen(app);
+  await app.openFromSettings('PC Link');
   const { url, pin } = await turnOnPcLink(page);
   const { token } = await (await request.post(`${url}/auth`, { data: { pin } })).json();
 
@@ -111,7 +105,7 @@ test('keeps its address and sessions over a short time in the background', async
 
 test('schedules a reminder that was set on the PC', async ({ app, page, request }) => {
   await app.open({ notifications: 'granted' });
-  await openPcLinkScreen(app);
+  await app.openFromSettings('PC Link');
   const { url, pin } = await turnOnPcLink(page);
   const { token } = await (await request.post(`${url}/auth`, { data: { pin } })).json();
 

@@ -9,8 +9,6 @@ import {
 import { expect, test } from './support/app-test';
 import {
   chooseBackupFile,
-  getSheetButton,
-  openFromSettings,
   openPreview,
   RECORD_INSERT_SQL,
   requestReplaceAll,
@@ -27,7 +25,7 @@ test.beforeEach(async ({ app }) => {
 });
 
 test('names a file that is not a backup', async ({ app, page }) => {
-  await openFromSettings(app, 'Restore');
+  await app.openFromSettings('Restore');
 
   await chooseBackupFile(app, page, Buffer.from('Dear diary\n'));
 
@@ -35,7 +33,7 @@ test('names a file that is not a backup', async ({ app, page }) => {
 });
 
 test('accepts the right password after a wrong one', async ({ app, page }) => {
-  await openFromSettings(app, 'Restore');
+  await app.openFromSettings('Restore');
   await chooseBackupFile(app, page, VERSION_1_BACKUP);
   await submitRestorePassword(app, 'wrong password');
   await expect(page.getByRole('alert')).toBeVisible();
@@ -58,7 +56,7 @@ test('erases the phone’s other records on Replace all', async ({ app, page }) 
   await openPreview(app, page, encryptArchive(createArchive()));
 
   await requestReplaceAll(app, page);
-  await getSheetButton(page, 'Replace all').click();
+  await app.getSheetButton('Replace all').click();
   await app.getButton('Open Timeline').click();
 
   await expect(page.getByTestId('record-card')).toHaveText([/elsewhere/]);
@@ -68,7 +66,7 @@ test('changes nothing if Replace all is not confirmed', async ({ app, page }) =>
   await openPreview(app, page, VERSION_1_BACKUP);
 
   await requestReplaceAll(app, page);
-  await getSheetButton(page, 'Cancel').click();
+  await app.getSheetButton('Cancel').click();
   await expect(page.getByRole('dialog')).toBeHidden();
   await app.restart();
   await app.openTab('Timeline');
@@ -105,7 +103,7 @@ test('keeps the old data when the app is killed during Replace all', async ({ ap
   await openPreview(app, page, VERSION_1_BACKUP);
   await app.configure({ sqlFault: { mode: 'stall', pattern: RECORD_INSERT_SQL } });
   await requestReplaceAll(app, page);
-  await getSheetButton(page, 'Replace all').click();
+  await app.getSheetButton('Replace all').click();
   await expect(page.getByRole('progressbar', { name: 'Saving records' })).toBeVisible();
 
   await app.restart();

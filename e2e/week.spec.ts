@@ -1,7 +1,7 @@
 import { expect, test } from './support/app-test';
-import { createBackupFile, getSheetButton, openFromSettings, openPreview } from './support/backup';
+import { createBackupFile, openPreview } from './support/backup';
 import { pickReminder, pickTime } from './support/editor';
-import { openPcLinkScreen, openPcTab, submitPin, turnOnPcLink } from './support/pc-link';
+import { openPcTab, submitPin, turnOnPcLink } from './support/pc-link';
 import { getRecordContent, openRecordDetail } from './support/record-detail';
 
 test('carries one set of records through a week of every feature', async ({ app, page }) => {
@@ -19,8 +19,7 @@ test('carries one set of records through a week of every feature', async ({ app,
     await app.createRecord({ title: 'Allotment', body: 'Ask @sam about beans #garden' });
     await app.startRecord({ type: 'Time capsule', title: 'For Saturday', body: 'Did it rain?' });
     await app.getRow('Opens').click();
-    for (let count = 0; count < 12; count += 1)
-      await getSheetButton(page, 'Previous month').click();
+    for (let count = 0; count < 12; count += 1) await app.getSheetButton('Previous month').click();
     await page.getByRole('radio', { name: '20 March 2027' }).click();
     await app.getButton('Done').click();
     await app.getButton('Save').click();
@@ -43,7 +42,7 @@ test('carries one set of records through a week of every feature', async ({ app,
 
   await test.step('Wednesday: edit from the PC', async () => {
     await startDay(17);
-    await openPcLinkScreen(app);
+    await app.openFromSettings('PC Link');
     const { url, pin } = await turnOnPcLink(page);
     const pcPage = await openPcTab(page, url);
     await submitPin(pcPage, pin);
@@ -58,7 +57,7 @@ test('carries one set of records through a week of every feature', async ({ app,
 
   const backupBytes = await test.step('Thursday: back up', async () => {
     await startDay(18);
-    await openFromSettings(app, 'Backup');
+    await app.openFromSettings('Backup');
     return createBackupFile(app, page);
   });
 
@@ -66,7 +65,7 @@ test('carries one set of records through a week of every feature', async ({ app,
     await startDay(19);
     await openRecordDetail(page, 'For Saturday');
     await app.getButton('Delete').click();
-    await getSheetButton(page, 'Delete').click();
+    await app.getSheetButton('Delete').click();
     await expect(cards).toHaveCount(2);
     await openPreview(app, page, backupBytes);
     await app.getButton('Merge').click();

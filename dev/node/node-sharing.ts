@@ -14,7 +14,6 @@ export class NodeSharing implements SharingService {
   readonly queuedFiles: ExternalFile[] = [];
   readonly sharedFiles: OutgoingFile[] = [];
   readonly savedFiles: OutgoingFile[] = [];
-  isDirectoryPickerCancelled = false;
 
   constructor(private readonly files: NodeFileStore) {}
 
@@ -28,7 +27,6 @@ export class NodeSharing implements SharingService {
   }
 
   async saveToDirectory(path: string, mimeType: string): Promise<boolean> {
-    if (this.isDirectoryPickerCancelled) return false;
     this.savedFiles.push(await this.readOutgoingFile(path, mimeType));
     return true;
   }

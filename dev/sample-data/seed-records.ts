@@ -29,3 +29,12 @@ export function seedRecords(context: AppContext, records: Iterable<SeedRecord>):
     if (batch.length > 0) await writeRecords(transaction, batch);
   });
 }
+
+/** `seedRecords` for records that take their other fields from `completeRecord`. */
+export function seedPartialRecords(
+  context: AppContext,
+  records: Partial<SeedRecord>[],
+): Promise<void> {
+  const completeRecords = records.map((fields) => completeRecord(context, fields));
+  return seedRecords(context, completeRecords);
+}

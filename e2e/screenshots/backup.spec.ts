@@ -10,8 +10,6 @@ import {
 import {
   chooseBackupFile,
   createBackupFile,
-  getSheetButton,
-  openFromSettings,
   openPreview,
   RECORD_INSERT_SQL,
   requestReplaceAll,
@@ -24,7 +22,7 @@ import { expect, test } from '../support/scene-test';
 
 test('Backup', async ({ app, page, captureScene }) => {
   await app.open({ sample: 'demo' });
-  await openFromSettings(app, 'Backup');
+  await app.openFromSettings('Backup');
   await expect(app.getField('Password')).toBeVisible();
   await captureScene('backup');
 
@@ -37,7 +35,7 @@ test('Backup', async ({ app, page, captureScene }) => {
 
   await app.getButton('Back').click();
   await captureScene('backup-leave-question');
-  await getSheetButton(page, 'Not yet').click();
+  await app.getSheetButton('Not yet').click();
 
   await app.getButton('I’ve saved it').click();
   await captureScene('backup-saved');
@@ -45,21 +43,21 @@ test('Backup', async ({ app, page, captureScene }) => {
 
 test('Backup in progress', async ({ app, page, captureScene }) => {
   await app.open({ records: [{ title: 'Harbour walk' }] });
-  await openFromSettings(app, 'Backup');
+  await app.openFromSettings('Backup');
   await app.configure({ sqlFault: { mode: 'stall', pattern: SNAPSHOT_PAGE_SQL } });
   await submitBackupForm(app);
   await expect(page.getByRole('progressbar', { name: 'Writing records' })).toBeVisible();
   await captureScene('backup-progress');
 
   await app.getButton('Back').click();
-  await expect(getSheetButton(page, 'Stop')).toBeVisible();
+  await expect(app.getSheetButton('Stop')).toBeVisible();
   await captureScene('backup-stop');
 });
 
 test('Backup with too little space and a missing file', async ({ app, page, captureScene }) => {
   const attachment = { ...ATTACHMENT_JSON, kind: 'audio', thumbnailPath: null } as const;
   await app.open({ records: [{ attachments: [attachment] }], availableBytes: 0 });
-  await openFromSettings(app, 'Backup');
+  await app.openFromSettings('Backup');
   await submitBackupForm(app);
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScene('backup-no-space');
@@ -71,7 +69,7 @@ test('Backup with too little space and a missing file', async ({ app, page, capt
 
 test('Backup without records', async ({ app, page, captureScene }) => {
   await app.open();
-  await openFromSettings(app, 'Backup');
+  await app.openFromSettings('Backup');
   await expect(page.getByText('Nothing to back up yet')).toBeVisible();
   await captureScene('backup-empty');
 });
@@ -86,7 +84,7 @@ test('Backup reminder', async ({ app, captureScene }) => {
 
 test('Restore', async ({ app, page, captureScene }) => {
   await app.open({ sample: 'demo' });
-  await openFromSettings(app, 'Restore');
+  await app.openFromSettings('Restore');
   await captureScene('restore');
 
   await chooseBackupFile(app, page, Buffer.from('Dear diary\n'));
@@ -108,7 +106,7 @@ test('Restore', async ({ app, page, captureScene }) => {
   await requestReplaceAll(app, page);
   await captureScene('restore-confirm');
 
-  await getSheetButton(page, 'Replace all').click();
+  await app.getSheetButton('Replace all').click();
   await expect(app.getButton('Open Timeline')).toBeVisible();
   await captureScene('restore-replaced');
 });

@@ -7,13 +7,7 @@ import {
 } from '@/lib/import/__tests__/test-files';
 
 import { createTestImage } from '../../dev/node/create-test-image';
-import {
-  chooseFace,
-  chooseFile,
-  createExportFile,
-  openExport,
-  openImport,
-} from '../support/import-export';
+import { chooseFace, chooseFile, createExportFile } from '../support/import-export';
 import { expect, test } from '../support/scene-test';
 
 async function createJournalZip(): Promise<TestFile> {
@@ -43,7 +37,7 @@ async function createJournalZip(): Promise<TestFile> {
 
 test('Import', async ({ app, page, captureScene }) => {
   await app.open();
-  await openImport(app);
+  await app.openFromSettings('Import');
   await expect(app.getButton('Choose file')).toBeVisible();
   await captureScene('import');
 
@@ -66,7 +60,7 @@ test('Import', async ({ app, page, captureScene }) => {
   await captureScene('import-complete');
 
   await app.getButton('Open Timeline').click();
-  await openImport(app);
+  await app.openFromSettings('Import');
   await chooseFile(app, page, await createJournalZip());
   await expect(page.getByText('Nothing new to import')).toBeVisible();
   await captureScene('import-nothing-new');
@@ -76,7 +70,7 @@ test('Import of custom moods', async ({ app, page, captureScene }) => {
   const moodNames = ['content', 'content', 'content', 'worn out', 'worn out', '설레는', 'good'];
   const rows = moodNames.map((name, index) => `2024-03-1${index},,,21:00,${name},walk,,`);
   await app.open({ availableBytes: 0 });
-  await openImport(app);
+  await app.openFromSettings('Import');
   await chooseFile(app, page, createDaylioFile(...rows));
   await chooseFace(page, 'content', 'Good');
   await captureScene('import-moods');
@@ -91,7 +85,7 @@ test('Import of custom moods', async ({ app, page, captureScene }) => {
 
 test('Import of refused files', async ({ app, page, captureScene }) => {
   await app.open();
-  await openImport(app);
+  await app.openFromSettings('Import');
   await chooseFile(app, page, createFile('prices.csv', 'name,price\nTea,3'));
   await expect(page.getByText('Not a format Daystrand reads')).toBeVisible();
   await captureScene('import-unknown-format');
@@ -103,7 +97,7 @@ test('Import of refused files', async ({ app, page, captureScene }) => {
 
 test('Export', async ({ app, page, captureScene }) => {
   await app.open({ sample: 'demo' });
-  await openExport(app);
+  await app.openFromSettings('Export');
   await expect(page.getByText('Not encrypted')).toBeVisible();
   await captureScene('export');
 
@@ -117,7 +111,7 @@ test('Export', async ({ app, page, captureScene }) => {
 
 test('Export in progress', async ({ app, page, captureScene }) => {
   await app.open({ records: [{ title: 'Harbour walk' }] });
-  await openExport(app);
+  await app.openFromSettings('Export');
   await expect(page.getByText('Not encrypted')).toBeVisible();
   await app.configure({ sqlFault: { mode: 'stall', pattern: 'AS checklist_items' } });
   await app.getButton('Export').click();
@@ -128,7 +122,7 @@ test('Export in progress', async ({ app, page, captureScene }) => {
 test('Export without records', async ({ app, page, captureScene, allowConsoleError }) => {
   allowConsoleError(/failed/);
   await app.open({ sqlFault: { mode: 'fail', pattern: 'AS sealedCount' } });
-  await openExport(app);
+  await app.openFromSettings('Export');
   await expect(app.getButton('Try again')).toBeVisible();
   await captureScene('export-error');
 

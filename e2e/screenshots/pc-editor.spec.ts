@@ -2,8 +2,9 @@ import type { Route } from '@playwright/test';
 
 import type { SeedRecord } from '../../dev/sample-data/seed-records';
 import type { PcEditorDriver } from '../support/pc-editor-driver';
-import { createRows, storePhoto, storeVoiceMemo } from '../support/pc-editor-samples';
+import { storePhoto, storeVoiceMemo } from '../support/pc-editor-samples';
 import { expect, test } from '../support/pc-editor-test';
+import { createChecklistItems } from '../support/record-detail';
 
 const MEMO_TITLE = 'River path, early';
 const MEMO_BODY = `Out before sunrise with @sam. **Nobody else** on the path. #walks
@@ -54,7 +55,10 @@ async function connectWithSamples(pc: PcEditorDriver): Promise<void> {
     {
       type: 'todo',
       title: 'Pack for Lisbon',
-      checklistItems: createRows('x Passport', 'Charger and the adapter', 'Walking shoes #travel'),
+      checklistItems: createChecklistItems(
+        ['Passport', 'Charger and the adapter', 'Walking shoes #travel'],
+        1,
+      ),
     },
     { title: MEMO_TITLE, body: MEMO_BODY, eventAt: '2027-03-17T08:12:00.000Z', attachments },
     {

@@ -1,9 +1,9 @@
-import { getPcLinkSwitch, openPcLinkScreen, turnOnPcLink } from '../support/pc-link';
+import { getPcLinkSwitch, turnOnPcLink } from '../support/pc-link';
 import { expect, test } from '../support/scene-test';
 
 test('PC Link while serving', async ({ app, page, request, captureScene }) => {
   await app.open({ sample: 'demo' });
-  await openPcLinkScreen(app);
+  await app.openFromSettings('PC Link');
   await expect(page.getByText('Write with a real keyboard')).toBeVisible();
   await captureScene('pc-link-off');
 
@@ -22,7 +22,7 @@ test('PC Link while serving', async ({ app, page, request, captureScene }) => {
 
 test('PC Link after the PIN was replaced', async ({ app, page, request, captureScene }) => {
   await app.open();
-  await openPcLinkScreen(app);
+  await app.openFromSettings('PC Link');
   const { url } = await turnOnPcLink(page);
   for (let count = 1; count <= 20; count += 1) {
     await request.post(`${url}/auth`, { data: { pin: 'wrong' } });
@@ -34,7 +34,7 @@ test('PC Link after the PIN was replaced', async ({ app, page, request, captureS
 
 test('PC Link after it stopped', async ({ app, page, captureScene }) => {
   await app.open();
-  await openPcLinkScreen(app);
+  await app.openFromSettings('PC Link');
   await turnOnPcLink(page);
   await app.configure({ lifecycle: 'background' });
   await app.advanceClock(6 * 60_000);

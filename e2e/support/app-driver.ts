@@ -93,6 +93,11 @@ export class AppDriver {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  /** A button of the open sheet, whose name the screen behind it may also have. */
+  getSheetButton(name: string): Locator {
+    return this.page.getByRole('dialog').getByRole('button', { name, exact: true });
+  }
+
   /** A row or chip, whose accessible name is `label`, then a comma and its value. */
   getRow(label: string): Locator {
     return this.getButton(new RegExp(`^${label}(,|$)`));
@@ -109,6 +114,14 @@ export class AppDriver {
 
   async openTab(name: TabName): Promise<void> {
     await this.page.getByRole('tab', { name }).click();
+  }
+
+  /** Goes from any tab to the screen behind a row of Settings. */
+  async openFromSettings(
+    label: 'PC Link' | 'Backup' | 'Restore' | 'Import' | 'Export',
+  ): Promise<void> {
+    await this.openTab('Settings');
+    await this.getRow(label).click();
   }
 
   /** Starts from the Timeline or the Calendar, and leaves the Editor open. */

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { PASSWORD } from '@/lib/backup/__tests__/reference-format';
 
@@ -16,11 +16,6 @@ export const VERSION_1_BACKUP = readFileSync(
 /** Stalling these statements holds a backup or a restore at its progress view. */
 export const SNAPSHOT_PAGE_SQL = String.raw`\(event_at, created_at, id\) > `;
 export const RECORD_INSERT_SQL = 'INSERT INTO records';
-
-export async function openFromSettings(app: AppDriver, row: 'Backup' | 'Restore'): Promise<void> {
-  await app.openTab('Settings');
-  await app.getRow(row).click();
-}
 
 export async function submitBackupForm(
   app: AppDriver,
@@ -53,7 +48,7 @@ export async function submitRestorePassword(app: AppDriver, password = PASSWORD)
 
 /** Goes from any tab to the preview of `bytes`. */
 export async function openPreview(app: AppDriver, page: Page, bytes: Uint8Array): Promise<void> {
-  await openFromSettings(app, 'Restore');
+  await app.openFromSettings('Restore');
   await chooseBackupFile(app, page, bytes);
   await submitRestorePassword(app);
   await app.getButton('Merge').waitFor();
@@ -62,8 +57,4 @@ export async function openPreview(app: AppDriver, page: Page, bytes: Uint8Array)
 export async function requestReplaceAll(app: AppDriver, page: Page): Promise<void> {
   await page.getByRole('radio', { name: /^Replace all/ }).click();
   await app.getButton('Replace all').click();
-}
-
-export function getSheetButton(page: Page, name: string): Locator {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true });
 }

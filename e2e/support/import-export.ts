@@ -6,16 +6,6 @@ import type { TestFile } from '@/lib/import/__tests__/test-files';
 
 import type { AppDriver } from './app-driver';
 
-export async function openImport(app: AppDriver): Promise<void> {
-  await app.openTab('Settings');
-  await app.getButton('Import').click();
-}
-
-export async function openExport(app: AppDriver): Promise<void> {
-  await app.openTab('Settings');
-  await app.getButton('Export').click();
-}
-
 export async function chooseFile(app: AppDriver, page: Page, file: TestFile): Promise<void> {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),

@@ -8,8 +8,9 @@ import type { OpenRecord, RecordContent } from '@/lib/records/types';
 import { listTimeline } from '@/lib/timeline/list-timeline';
 
 import type { TestContext } from '../../dev/node/create-test-context';
+import { getWrongPin } from '../../dev/pc-link/create-test-pc-link';
 import type { NodePcLink } from '../../dev/pc-link/start-node-pc-link';
-import { completeRecord, seedRecords, type SeedRecord } from '../../dev/sample-data/seed-records';
+import { seedPartialRecords, type SeedRecord } from '../../dev/sample-data/seed-records';
 
 /** Drives the PC page in the browser, and the phone that serves it on Node. */
 export class PcEditorDriver {
@@ -66,17 +67,14 @@ export class PcEditorDriver {
   /** Returns once the page has cleared the refused PIN. */
   async submitWrongPins(attemptCount: number): Promise<void> {
     for (let count = 0; count < attemptCount; count += 1) {
-      await this.submitPin(this.getPin() === '000000' ? '000001' : '000000');
+      await this.submitPin(getWrongPin(this.getPin()));
       await expect(this.page.getByRole('textbox', { name: 'PIN' })).toBeEmpty();
     }
   }
 
   /** Stores `records` on the phone, then loads the page and signs in. */
   async connect(records: Partial<SeedRecord>[] = []): Promise<void> {
-    await seedRecords(
-      this.phone,
-      records.map((fields) => completeRecord(this.phone, fields)),
-    );
+    await seedPartialRecords(this.phone, records);
     // Seeding emits no change, and the timer for the next capsule release starts from one.
     this.phone.changes.emit({ cause: 'time' });
     await this.page.goto(this.link.url);

@@ -1,10 +1,8 @@
 import { createTestContext } from '../../dev/node/create-test-context';
 import { startNodePcLink } from '../../dev/pc-link/start-node-pc-link';
+import { TEST_TIME } from './app-driver';
 import { PcEditorDriver } from './pc-editor-driver';
 import { expect, test as sceneTest } from './scene-test';
-
-/** The phone's clock is frozen here, far from the browser's. */
-const PHONE_TIME = '2027-03-17T10:00:00.000Z';
 
 /** Browsers treat loopback as secure, so this removes what a LAN address on plain HTTP lacks. */
 function removeSecureContextApis(): void {
@@ -20,7 +18,8 @@ export const test = sceneTest.extend<{ pc: PcEditorDriver }>({
     // Chromium logs each refused or failed request, although the page handles it.
     allowConsoleError(/^Failed to load resource/);
     await page.addInitScript(removeSecureContextApis);
-    const phone = await createTestContext({ now: PHONE_TIME });
+    // The phone's clock is frozen, far from the browser's.
+    const phone = await createTestContext({ now: TEST_TIME });
     const link = await startNodePcLink(phone);
     await provide(new PcEditorDriver(page, phone, link));
     await link.stop();

@@ -1,14 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import type { AppDriver } from './app-driver';
-
 export function getPcLinkSwitch(phonePage: Page): Locator {
   return phonePage.getByRole('switch', { name: 'Edit from a PC' });
-}
-
-export async function openPcLinkScreen(app: AppDriver): Promise<void> {
-  await app.openTab('Settings');
-  await app.getRow('PC Link').click();
 }
 
 /** Starts from the PC Link screen, and returns what it then shows. */

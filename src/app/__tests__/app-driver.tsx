@@ -2,21 +2,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 
 import { createTestContext, type TestContext } from '../../../dev/node/create-test-context';
-import {
-  completeRecord,
-  seedRecords,
-  type SeedRecord,
-} from '../../../dev/sample-data/seed-records';
+import { seedPartialRecords, type SeedRecord } from '../../../dev/sample-data/seed-records';
 import { App } from '../app';
 
 export const WAIT_OPTIONS = { timeout: 20_000 };
 
 export async function createSeededContext(records: Partial<SeedRecord>[]): Promise<TestContext> {
   const context = await createTestContext();
-  await seedRecords(
-    context,
-    records.map((fields) => completeRecord(context, fields)),
-  );
+  await seedPartialRecords(context, records);
   return context;
 }
 

@@ -5,20 +5,14 @@ import { markdownParser } from '@/lib/markdown/parser';
 import { createItems, createRecord } from '@/lib/records/__tests__/record-helpers';
 import * as cardDescriptions from '@/lib/records/describe-card';
 
-import { createTestContext } from '../../../dev/node/create-test-context';
+import { createTestContext, type TestContext } from '../../../dev/node/create-test-context';
 import { App } from '../app';
+import { pressControl, WAIT_OPTIONS } from './app-driver';
 
-const WAIT_OPTIONS = { timeout: 20_000 };
-
-let context;
+let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
 });
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name }, WAIT_OPTIONS);
-  await act(async () => fireEvent.press(control));
-}
 
 it('renders no other card again after a tick', async () => {
   await createRecord(context, { title: 'Older' });

@@ -10,7 +10,7 @@ import { TYPE_NAMES } from '@/lib/records/display-names';
 import { RECORD_TYPES } from '@/lib/records/types';
 
 import type { TestContext } from '../../../dev/node/create-test-context';
-import { completeRecord, seedRecords } from '../../../dev/sample-data/seed-records';
+import { seedPartialRecords } from '../../../dev/sample-data/seed-records';
 import {
   createSeededContext,
   findField,
@@ -98,7 +98,7 @@ it('renders the time picker', async () => {
 
 it('renders the photo viewer', async () => {
   const attachments = [await createPhoto(context), await createPhoto(context)];
-  await seedRecords(context, [completeRecord(context, { id: 'photos', attachments })]);
+  await seedPartialRecords(context, [{ id: 'photos', attachments }]);
   await launchApp(context);
   await openRecord(context, 'photos');
   await pressControl('button', 'Photo 2 of 2');

@@ -78,3 +78,9 @@ it.each([
   await appLock.setEnabled(false);
   expect(appLock.getState()).toBe(expectedState);
 });
+
+it('has the system hide the app in the app switcher once it is turned on', async () => {
+  const appLock = await startLock(false, 'success');
+  await appLock.setEnabled(true);
+  expect(context.services.system.isAppSwitcherProtected).toBe(true);
+});

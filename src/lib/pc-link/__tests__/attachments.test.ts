@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { listStoredFiles } from '@/lib/attachments/__tests__/capture-helpers';
 import { createDefaultContent } from '@/lib/records/record-content';
 import { saveRecord } from '@/lib/records/save-record';
 
@@ -35,11 +36,6 @@ async function getDownloadStatus(path: string, sender = client): Promise<number>
   return (await sender.sendRequest(`GET /attachments/${path}`)).status;
 }
 
-async function listFiles(): Promise<string[]> {
-  const { files } = link.context.services;
-  return [...(await files.list('attachments')), ...(await files.list('temporary'))];
-}
-
 /** Stores the attachment `voice`, as the phone's Editor does. */
 async function saveVoiceMemo(mimeType = 'audio/mp4'): Promise<void> {
   const { clock, files } = link.context.services;
@@ -70,7 +66,7 @@ describe('an upload', () => {
     const response = await client.sendRequest('POST /attachments', { body: Buffer.from('text') });
 
     expect(response).toMatchObject({ status: 422, body: { error: { code: 'invalidPhoto' } } });
-    expect(await listFiles()).toEqual([]);
+    expect(await listStoredFiles(link.context)).toEqual([]);
   });
 
   it('leaves no file if the client disconnects', async () => {
@@ -81,12 +77,12 @@ describe('an upload', () => {
     });
     const request = client.encodeRequest('POST /attachments', { body: new Uint8Array(1000) });
     const connection = client.sendBytes(request.subarray(0, -1));
-    while ((await listFiles()).length === 0) await setTimeout(1);
+    while ((await listStoredFiles(link.context)).length === 0) await setTimeout(1);
 
     connection.destroy();
     await removal;
 
-    expect(await listFiles()).toEqual([]);
+    expect(await listStoredFiles(link.context)).toEqual([]);
   });
 
   it.each([
@@ -95,11 +91,11 @@ describe('an upload', () => {
     ['the server stops', () => link.controller.stop()],
   ])('is removed when %s', async (_description, abandonUpload) => {
     const { id } = await uploadPhoto();
-    expect(await listFiles()).toHaveLength(2);
+    expect(await listStoredFiles(link.context)).toHaveLength(2);
 
     await abandonUpload(id);
 
-    expect(await listFiles()).toEqual([]);
+    expect(await listStoredFiles(link.context)).toEqual([]);
   });
 
   it('stays after the server stops once it is saved', async () => {
@@ -107,7 +103,7 @@ describe('an upload', () => {
 
     await link.controller.stop();
 
-    expect(await listFiles()).toHaveLength(2);
+    expect(await listStoredFiles(link.context)).toHaveLength(2);
   });
 
   it('can be saved after a refused save and an expired session', async () => {
