@@ -1,4 +1,4 @@
-import { findLimitIssues, type RecordField } from '@/lib/records/validation';
+import { findLimitIssues, getIssueItemId, type RecordField } from '@/lib/records/validation';
 import { describeValidationIssue } from '@/lib/records/validation-messages';
 
 import type { Draft } from '../store/editor-slice';
@@ -14,9 +14,6 @@ export function getFieldErrors(draft: Draft): FieldErrors {
       ? findLimitIssues(draft.content)
       : findDraftIssues(draft, draft.validatedAt);
   return Object.fromEntries(
-    issues.map((issue) => [
-      ('itemId' in issue && issue.itemId) || issue.field,
-      describeValidationIssue(issue),
-    ]),
+    issues.map((issue) => [getIssueItemId(issue) ?? issue.field, describeValidationIssue(issue)]),
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { describeSealing } from '@/lib/records/describe-sealing';
+
 import { Button } from '../components/button';
 import { ConfirmDialog } from '../components/confirm-dialog';
 import { updateDraft, type Draft } from '../store/editor-slice';
@@ -17,8 +19,7 @@ export function SealDialog({ draft, releaseAt }: SealDialogProps): ReactElement 
   const formatter = usePageSelector(selectDateFormatter);
   return (
     <ConfirmDialog
-      title={`Seal until ${formatter.formatLongDate(releaseAt)}?`}
-      message={`It opens that day at ${formatter.formatTime(releaseAt)}. Until then you can’t read or edit it, only delete it.`}
+      {...describeSealing(releaseAt, formatter)}
       cancelLabel="Keep editing"
       onCancel={() => dispatch(updateDraft({ recordId: draft.recordId, dialog: null }))}
     >

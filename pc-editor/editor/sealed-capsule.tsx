@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { getCountdown } from '@/lib/dates/countdown';
 import { toTimestamp } from '@/lib/dates/timestamps';
+import { padNumber } from '@/lib/format-quantity';
 import { getCardText, TYPE_NAMES } from '@/lib/records/display-names';
 import type { SealedRecord } from '@/lib/records/types';
 
@@ -55,7 +56,7 @@ export function SealedCapsule({ record, onClose }: SealedCapsuleProps): ReactEle
         <div className="countdown" role="timer">
           {Object.entries({ days, hours, min: minutes, sec: seconds }).map(([unit, value]) => (
             <p key={unit}>
-              {String(value).padStart(2, '0')} <span className="section-label">{unit}</span>
+              {padNumber(value)} <span className="section-label">{unit}</span>
             </p>
           ))}
         </div>

@@ -2,6 +2,7 @@ import { memo, useState, type ReactElement } from 'react';
 
 import { buildMarkdownBlocks } from '@/lib/markdown/blocks/build-blocks';
 import type { MarkdownBlock } from '@/lib/markdown/blocks/types';
+import { splitIntoChunks } from '@/lib/split';
 
 import { useIsInViewport } from '../hooks/use-is-in-viewport';
 import { PreviewBlock, type CheckboxChangeHandler } from './preview-block';
@@ -19,19 +20,14 @@ export const MarkdownPreview = memo(function MarkdownPreview({
   body,
   onCheckboxChange,
 }: MarkdownPreviewProps): ReactElement[] {
-  const blocks = buildMarkdownBlocks(body);
-  const sections: ReactElement[] = [];
-  for (let start = 0; start < blocks.length; start += SECTION_BLOCK_COUNT) {
-    sections.push(
-      <PreviewSection
-        key={start}
-        blocks={blocks.slice(start, start + SECTION_BLOCK_COUNT)}
-        isInitiallyMounted={start < INITIALLY_MOUNTED_BLOCK_COUNT}
-        onCheckboxChange={onCheckboxChange}
-      />,
-    );
-  }
-  return sections;
+  return splitIntoChunks(buildMarkdownBlocks(body), SECTION_BLOCK_COUNT).map((blocks, index) => (
+    <PreviewSection
+      key={index}
+      blocks={blocks}
+      isInitiallyMounted={index * SECTION_BLOCK_COUNT < INITIALLY_MOUNTED_BLOCK_COUNT}
+      onCheckboxChange={onCheckboxChange}
+    />
+  ));
 });
 
 interface PreviewSectionProps {

@@ -8,10 +8,15 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** `07`: at least two digits. */
+export function padNumber(value: number | string): string {
+  return String(value).padStart(2, '0');
+}
+
 /** `0:42`, `10:00` */
 export function formatDuration(durationSec: number): string {
   const wholeSeconds = Math.round(durationSec);
-  return `${Math.floor(wholeSeconds / 60)}:${String(wholeSeconds % 60).padStart(2, '0')}`;
+  return `${Math.floor(wholeSeconds / 60)}:${padNumber(wholeSeconds % 60)}`;
 }
 
 /** `12 KB`, `184 MB`, `1.5 GB`, in the decimal units that phones use. */

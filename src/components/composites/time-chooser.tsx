@@ -6,6 +6,7 @@ import { CellText } from '@/components/primitives/cell-text';
 import { ThemedText } from '@/components/primitives/themed-text';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 import type { TimeOfDay } from '@/lib/dates/time-of-day';
+import { padNumber } from '@/lib/format-quantity';
 
 import { IconButton } from './icon-button';
 import { OptionGrid } from './option-grid';
@@ -19,10 +20,6 @@ const PERIOD_OPTIONS = [
   { value: 0, text: 'AM' },
   { value: HOURS_PER_PERIOD, text: 'PM' },
 ];
-
-function padNumber(value: number): string {
-  return String(value).padStart(2, '0');
-}
 
 const MINUTE_OPTIONS = Array.from({ length: MINUTES_PER_HOUR / MINUTE_INTERVAL }, (_, index) => {
   const value = index * MINUTE_INTERVAL;

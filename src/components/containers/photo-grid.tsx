@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 import type { AttachmentContent } from '@/lib/records/types';
+import { splitIntoChunks } from '@/lib/split';
 
 import { PhotoTile } from './photo-tile';
 
@@ -37,10 +38,7 @@ export function PhotoGrid({ photos }: PhotoGridProps): ReactElement | null {
       style={styles.fill}
     />
   ));
-  const laterRows: ReactElement[][] = [];
-  for (let index = firstRowCount; index < tiles.length; index += COLUMN_COUNT) {
-    laterRows.push(tiles.slice(index, index + COLUMN_COUNT));
-  }
+  const laterRows = splitIntoChunks(tiles.slice(firstRowCount), COLUMN_COUNT);
 
   return (
     <View style={styles.grid}>

@@ -11,10 +11,6 @@ export function createAttachmentPath(crypto: CryptoService, extension: string): 
   return `${ATTACHMENT_DIRECTORY}/${createId(crypto)}.${extension}`;
 }
 
-export function getFileExtension(path: string): string {
-  return path.slice(path.lastIndexOf('.') + 1);
-}
-
 export function listFilePaths(
   attachments: Pick<AttachmentContent, 'filePath' | 'thumbnailPath'>[],
 ): string[] {

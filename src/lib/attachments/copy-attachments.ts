@@ -1,12 +1,9 @@
 import type { AppContext } from '@/lib/app-context';
 import { createId } from '@/lib/create-id';
+import { getSafeExtension } from '@/lib/file-extension';
 import type { AttachmentContent } from '@/lib/records/types';
 
-import {
-  createAttachmentPath,
-  getFileExtension,
-  removeUnreferencedFiles,
-} from './attachment-files';
+import { createAttachmentPath, removeUnreferencedFiles } from './attachment-files';
 
 /** Gives each attachment a new id and its own files. A missing file stays missing in the copy. */
 export async function copyAttachments(
@@ -17,7 +14,7 @@ export async function copyAttachments(
   const createdPaths: string[] = [];
 
   async function copyFile(path: string): Promise<string> {
-    const copyPath = createAttachmentPath(crypto, getFileExtension(path));
+    const copyPath = createAttachmentPath(crypto, getSafeExtension(path));
     createdPaths.push(copyPath);
     if ((await files.getSize(path)) !== null) await files.copy(path, copyPath);
     return copyPath;

@@ -3,8 +3,11 @@ import { FileLease } from '@/lib/attachments/attachment-files';
 import type { ByteSink } from '@/lib/byte-streams';
 import { toDayKey } from '@/lib/dates/local-days';
 import { queryRecordsForBackup } from '@/lib/records/read-records';
-import type { Attachment } from '@/lib/records/types';
-import { archiveAttachments, type ArchivedAttachment } from '@/lib/transfer/archive-attachments';
+import {
+  archiveAttachments,
+  type ArchiveCounts,
+  type ArchivedAttachment,
+} from '@/lib/transfer/archive-attachments';
 import { requireAvailableSpace } from '@/lib/transfer/available-space';
 import { readSnapshot } from '@/lib/transfer/read-snapshot';
 import { getStoredTotals, type ContentCounts } from '@/lib/transfer/stored-totals';
@@ -17,21 +20,15 @@ import { isPasswordLongEnough } from './header';
 import { assertBackupLimit, MIN_PASSWORD_LENGTH } from './limits';
 import { getEntryName, parseRecordsJson, RECORDS_ENTRY_NAME, toRecordsJson } from './records-json';
 
-export interface CreatedBackup extends ContentCounts {
+export interface CreatedBackup extends ContentCounts, ArchiveCounts {
   file: OutgoingFile;
   /** Every change before this time is in the file. */
   snapshotAt: number;
-  /** Attachments whose files were missing. They count as neither photos nor audio. */
-  missingFileCount: number;
-}
-
-interface BackupAttachment extends ArchivedAttachment {
-  attachment: Attachment;
 }
 
 interface WrittenRecords {
   recordCount: number;
-  attachments: BackupAttachment[];
+  attachments: ArchivedAttachment[];
 }
 
 /** Streams the records page by page. The two arrays that follow them wait as JSON text. */
@@ -95,13 +92,9 @@ async function writeArchive(
     snapshotAt,
     (entrySink) => writeRecordsJson(context, monitor, fileLease, entrySink),
   );
-  const missingItems = new Set(await archiveAttachments(files, monitor, zip, attachments));
+  const archiveCounts = await archiveAttachments(files, monitor, zip, attachments);
   await zip.finish();
-
-  const savedItems = attachments.filter((item) => !missingItems.has(item));
-  const photoCount = savedItems.filter((item) => item.attachment.kind === 'photo').length;
-  const audioCount = savedItems.length - photoCount;
-  return { snapshotAt, recordCount, photoCount, audioCount, missingFileCount: missingItems.size };
+  return { snapshotAt, recordCount, ...archiveCounts };
 }
 
 /**

@@ -2,6 +2,7 @@
 import { Buffer } from 'buffer';
 import { z } from 'zod';
 
+import { tryParseJson } from '@/lib/parse-json';
 import { countCharacters } from '@/lib/records/limits';
 
 import { BackupFileError } from './errors';
@@ -60,14 +61,6 @@ export function encodeHeader({ salt, iv, kdfIterations }: BackupHeader): Uint8Ar
   return new TextEncoder().encode(`${json}\n`);
 }
 
-function parseJsonOrNull(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
 /** Also true for a header that is truncated or has a flipped bit. */
 function resemblesHeader(line: string, format: string | undefined): boolean {
   if (format !== undefined) return FORMAT_NAME_WITH_ONE_ERROR.test(format);
@@ -78,7 +71,7 @@ function resemblesHeader(line: string, format: string | undefined): boolean {
 export function decodeHeader(firstBytes: Uint8Array): { header: BackupHeader; length: number } {
   const length = firstBytes.indexOf(NEWLINE) + 1;
   const line = new TextDecoder().decode(length > 0 ? firstBytes.subarray(0, length) : firstBytes);
-  const json = parseJsonOrNull(line);
+  const json = tryParseJson(line);
 
   const { format, version = 0 } = identitySchema.safeParse(json).data ?? {};
   if (!resemblesHeader(line, format)) {

@@ -1,6 +1,7 @@
 // The content of records.json, without any I/O. See docs/backup-format.md.
 import { z } from 'zod';
 
+import { getSafeExtension } from '@/lib/file-extension';
 import {
   checklistItemSchema,
   idSchema,
@@ -9,7 +10,6 @@ import {
 } from '@/lib/records/schemas';
 import type { Attachment, OpenRecord } from '@/lib/records/types';
 import { findLimitIssues } from '@/lib/records/validation';
-import { getSafeExtension } from '@/lib/transfer/archive-attachments';
 import type { IncomingRecord } from '@/lib/transfer/commit-records';
 
 import { BackupFileError } from './errors';

@@ -3,8 +3,8 @@ import { createAttachmentPath } from '@/lib/attachments/attachment-files';
 import { createThumbnail, UnreadablePhotoError } from '@/lib/attachments/import-photo';
 import { withFileReader, withFileWriter } from '@/lib/byte-streams';
 import { createId } from '@/lib/create-id';
+import { getSafeExtension } from '@/lib/file-extension';
 import type { Attachment, AttachmentContent } from '@/lib/records/types';
-import { getSafeExtension } from '@/lib/transfer/archive-attachments';
 import { requireAvailableSpace } from '@/lib/transfer/available-space';
 import {
   mergeRecords,

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 
 import { getDayStart, type DayKey } from '@/lib/dates/local-days';
+import { padNumber } from '@/lib/format-quantity';
 import { MAX_YEAR, MIN_YEAR } from '@/lib/records/limits';
 
 /** A calendar month as `YYYY-MM`. */
@@ -27,7 +28,7 @@ export function createMonthKey(year: number, monthIndex: number): MonthKey {
     Math.max(year * MONTHS_PER_YEAR + monthIndex, MIN_YEAR * MONTHS_PER_YEAR),
     (MAX_YEAR + 1) * MONTHS_PER_YEAR - 1,
   );
-  const monthNumber = String((ordinal % MONTHS_PER_YEAR) + 1).padStart(2, '0');
+  const monthNumber = padNumber((ordinal % MONTHS_PER_YEAR) + 1);
   return `${Math.floor(ordinal / MONTHS_PER_YEAR)}-${monthNumber}`;
 }
 
@@ -47,13 +48,13 @@ export function getMonthTime(month: MonthKey): number {
 
 /** Returns the month's last day if it has fewer than `dayOfMonth` days. */
 export function getDayInMonth(month: MonthKey, dayOfMonth: number): DayKey {
-  return `${month}-${String(Math.min(dayOfMonth, dayjs(month).daysInMonth())).padStart(2, '0')}`;
+  return `${month}-${padNumber(Math.min(dayOfMonth, dayjs(month).daysInMonth()))}`;
 }
 
 export function listMonthDays(month: MonthKey): DayKey[] {
   return Array.from(
     { length: dayjs(month).daysInMonth() },
-    (_, index) => `${month}-${String(index + 1).padStart(2, '0')}`,
+    (_, index) => `${month}-${padNumber(index + 1)}`,
   );
 }
 

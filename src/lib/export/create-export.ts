@@ -4,7 +4,7 @@ import { toDayKey } from '@/lib/dates/local-days';
 import { toTimestamp } from '@/lib/dates/timestamps';
 import { queryRecords } from '@/lib/records/read-records';
 import { IS_OPEN_CONDITION } from '@/lib/records/record-rows';
-import { archiveAttachments } from '@/lib/transfer/archive-attachments';
+import { archiveAttachments, type ArchiveCounts } from '@/lib/transfer/archive-attachments';
 import { requireAvailableSpace } from '@/lib/transfer/available-space';
 import { readSnapshot } from '@/lib/transfer/read-snapshot';
 import { getStoredTotals, type ContentCounts } from '@/lib/transfer/stored-totals';
@@ -20,10 +20,8 @@ export interface ExportCounts extends ContentCounts {
   sealedCount: number;
 }
 
-export interface ExportResult extends ExportCounts {
+export interface ExportResult extends ExportCounts, ArchiveCounts {
   file: OutgoingFile;
-  /** Attachments whose file is not on the phone. The other counts leave them out. */
-  missingFileCount: number;
 }
 
 /** What an export would hold now. */
@@ -76,13 +74,9 @@ async function writeArchive(
     },
   );
   const { files } = context.services;
-  const missingItems = new Set(await archiveAttachments(files, monitor, zip, allAttachments));
+  const archiveCounts = await archiveAttachments(files, monitor, zip, allAttachments);
   await zip.finish();
-
-  const archivedItems = allAttachments.filter((item) => !missingItems.has(item));
-  const photoCount = archivedItems.filter((item) => item.attachment.kind === 'photo').length;
-  const audioCount = archivedItems.length - photoCount;
-  return { ...counts, photoCount, audioCount, missingFileCount: missingItems.size };
+  return { ...counts, ...archiveCounts };
 }
 
 /** Streams every record but the sealed capsules into a zip. A rejection leaves no file. */

@@ -1,9 +1,9 @@
 import { toDayKey } from '@/lib/dates/local-days';
+import { getSafeExtension } from '@/lib/file-extension';
 import { getCodePointBoundary } from '@/lib/markdown/truncate-text';
 import { normalizeUnicode } from '@/lib/normalize-unicode';
 import { MOOD_NAMES, TYPE_NAMES } from '@/lib/records/display-names';
 import type { Attachment, OpenRecord } from '@/lib/records/types';
-import { getSafeExtension } from '@/lib/transfer/archive-attachments';
 
 // At 3 bytes a code unit, a name stays below the usual limit of 255 bytes.
 const MAX_HEADING_LENGTH = 60;

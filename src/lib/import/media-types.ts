@@ -1,4 +1,5 @@
-import { getExtension } from './source-paths';
+import { getExtension } from '@/lib/file-extension';
+
 import type { EntryAttachment } from './types';
 
 const PHOTO_EXTENSIONS = new Set('avif bmp gif heic heif jpeg jpg png tif tiff webp'.split(' '));

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
 
+import { padNumber } from '@/lib/format-quantity';
 import { MAX_YEAR, MIN_YEAR } from '@/lib/records/limits';
 
 import type { DateOrder } from './types';
@@ -16,10 +17,6 @@ const NAMED_MONTH_FORMATS = ['MMMM D YYYY', 'MMM D YYYY', 'D MMMM YYYY', 'D MMM 
 const TIME =
   /^(\d{1,2})[:.h](\d{2})(?:[:.](\d{2})(?:[.,](\d+))?)? ?(Z|UTC|[+-]\d{2}(?::?\d{2})?)?$/i;
 const MERIDIEM = /(a\.? ?m\.?|오전|上午|午前)|(p\.? ?m\.?|오후|下午|午後)/i;
-
-function padNumber(value: string | number): string {
-  return String(value).padStart(2, '0');
-}
 
 function splitDateTime(text: string): { dayText: string; timeText: string } {
   const normalizedText = text.trim().slice(0, MAX_DATE_LENGTH).replace(/\s+/g, ' ');

@@ -1,4 +1,5 @@
 import type { AppContext } from '@/lib/app-context';
+import { countAttachments } from '@/lib/attachments/attachment-counts';
 import { compareRecords } from '@/lib/transfer/compare-records';
 import type { ContentCounts } from '@/lib/transfer/stored-totals';
 import { TransferMonitor, type TransferOptions } from '@/lib/transfer/transfer-monitor';
@@ -39,12 +40,6 @@ export interface ImportPreview extends ContentCounts {
   /** The mood names that need a face, most frequent first. */
   customMoods: CustomMood[];
   noticeGroups: NoticeGroup[];
-}
-
-/** `attachments` are those that have a file: a placeholder is not counted. */
-export function countContent(recordCount: number, attachments: { kind: string }[]): ContentCounts {
-  const photoCount = attachments.filter(({ kind }) => kind === 'photo').length;
-  return { recordCount, photoCount, audioCount: attachments.length - photoCount };
 }
 
 function getDateRange(records: PlannedRecord[]): ImportPreview['dateRange'] {
@@ -99,7 +94,8 @@ export function previewImport(
       .map(({ sourcePath }): ImportNotice => ({ reason: 'missingFile', sourceName: sourcePath }));
 
     return {
-      ...countContent(records.length, presentAttachments),
+      recordCount: records.length,
+      ...countAttachments(presentAttachments),
       file,
       fileSize: source.size,
       isZip: source.isZip,

@@ -1,4 +1,5 @@
 import { toIsoString } from '@/lib/dates/timestamps';
+import { getExtension } from '@/lib/file-extension';
 import type { TransferMonitor } from '@/lib/transfer/transfer-monitor';
 
 import { ImportError, type ImportProblem } from './errors';
@@ -6,7 +7,7 @@ import { createFileFinder } from './file-finder';
 import { MAX_IMPORT_RECORD_COUNT, MAX_TEXT_BYTES } from './limits';
 import { recognizeFormat } from './recognize-format';
 import { readText, type Source, type SourceFile } from './source-files';
-import { getExtension, getFileName, removeExtension } from './source-paths';
+import { getFileName, removeExtension } from './source-paths';
 import type { DateOrder, ImportEntry, ImportFormat, ImportNotice, NoticeReason } from './types';
 
 // These stop the import of a single file, but only skip one file of a zip.
@@ -35,7 +36,9 @@ function getDirectory(path: string): string {
 
 /** Google Takeout adds an HTML twin of each note, and an index page. */
 function listUnusedFiles(files: SourceFile[], { entries, notices }: SourceContent): SourceFile[] {
-  const attachedPaths = new Set(entries.flatMap((e) => e.attachments.map((a) => a.sourcePath)));
+  const attachedPaths = new Set(
+    entries.flatMap(({ attachments }) => attachments.map(({ sourcePath }) => sourcePath)),
+  );
   const reportedNames = new Set(notices.map((notice) => notice.sourceName));
   const paths = new Set(files.map((file) => file.path));
   return files.filter(({ path, isDocument }) => {

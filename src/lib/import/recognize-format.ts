@@ -1,9 +1,11 @@
+import { getExtension } from '@/lib/file-extension';
+import { tryParseJson } from '@/lib/parse-json';
+
 import { ImportError } from './errors';
 import { isDayOneJournal, parseDayOne } from './formats/day-one';
 import { findDaylioHeader, parseDaylio } from './formats/daylio';
 import { isKeepNote, parseKeepNote } from './formats/google-keep';
 import { parseMarkdownFile } from './formats/markdown';
-import { getExtension } from './source-paths';
 import type { ImportFormat, ParsedItems, SourceDocument } from './types';
 
 export const NOTE_EXTENSIONS = new Set(['md', 'markdown', 'mdown', 'txt', 'text']);
@@ -16,16 +18,6 @@ interface RecognizedDocument {
   items: ParsedItems;
 }
 
-/** Returns undefined for text that is not JSON. */
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    if (error instanceof SyntaxError) return undefined;
-    throw error;
-  }
-}
-
 /**
  * Chooses the parser by content. Any text is valid Markdown, so the extension decides only whether
  * unrecognized content is a note or an `ImportError`.
@@ -36,7 +28,7 @@ export function recognizeFormat(document: SourceDocument): RecognizedDocument {
   const isNote = NOTE_EXTENSIONS.has(extension);
 
   if (JSON_OBJECT_START.test(text)) {
-    const json = parseJson(text);
+    const json = tryParseJson(text);
     if (isDayOneJournal(json)) {
       return { format: 'dayOne', items: parseDayOne(json.entries, document) };
     }

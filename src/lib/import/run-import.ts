@@ -1,4 +1,5 @@
 import type { AppContext } from '@/lib/app-context';
+import { countAttachments } from '@/lib/attachments/attachment-counts';
 import { createId } from '@/lib/create-id';
 import type { AttachmentContent, Mood } from '@/lib/records/types';
 import { requireAvailableSpace } from '@/lib/transfer/available-space';
@@ -6,7 +7,7 @@ import { mergeRecords, withStagedFiles, type IncomingRecord } from '@/lib/transf
 import type { ContentCounts } from '@/lib/transfer/stored-totals';
 import { TransferMonitor, type TransferOptions } from '@/lib/transfer/transfer-monitor';
 
-import { countContent, type ImportPreview } from './preview-import';
+import type { ImportPreview } from './preview-import';
 import { withSource } from './source-files';
 import type { PlannedRecord } from './split-entry';
 import { stageAttachment, type Staging } from './stage-attachment';
@@ -111,6 +112,10 @@ export function runImport(
     const storedAttachments = addedRecords
       .flatMap((record) => record.attachments)
       .filter((attachment) => attachment.bytes > 0);
-    return { ...countContent(addedRecords.length, storedAttachments), unreadablePaths };
+    return {
+      recordCount: addedRecords.length,
+      ...countAttachments(storedAttachments),
+      unreadablePaths,
+    };
   });
 }

@@ -1,4 +1,5 @@
 import { copyRange, withFileReader, type ByteSink } from '@/lib/byte-streams';
+import { getExtension } from '@/lib/file-extension';
 import { listZipEntries } from '@/lib/zip/central-directory';
 import { copyZipEntry } from '@/lib/zip/read-entry';
 import type { FileReader, FileStore, PickedFile } from '@/services/files';
@@ -6,7 +7,7 @@ import type { FileReader, FileStore, PickedFile } from '@/services/files';
 import { ImportError } from './errors';
 import { MAX_ZIP_ENTRY_COUNT } from './limits';
 import { DATA_EXTENSIONS, NOTE_EXTENSIONS } from './recognize-format';
-import { getExtension, isSystemFile } from './source-paths';
+import { isSystemFile } from './source-paths';
 
 const HEAD_LENGTH = 512;
 const ZIP_SIGNATURE = /^PK(?:\x03\x04|\x05\x06|\x07\x08)/;

@@ -1,12 +1,8 @@
 // Paths inside the chosen zip. They are only compared and shown, never used to write a file.
+import { getExtension } from '@/lib/file-extension';
 
 export function getFileName(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
-}
-
-/** Lower-cased and without the dot. Empty if there is none. */
-export function getExtension(path: string): string {
-  return /\.([a-z0-9]{1,8})$/i.exec(path)?.[1]?.toLowerCase() ?? '';
 }
 
 export function removeExtension(path: string): string {

@@ -10,6 +10,7 @@ import {
   MAX_TITLE_LENGTH,
 } from '@/lib/records/limits';
 import type { ChecklistItemContent } from '@/lib/records/types';
+import { splitIntoChunks } from '@/lib/split';
 
 import { deriveId } from './derive-id';
 import { appendTagLine, findTagNames, formatTagLine } from './text/append-tags';
@@ -24,12 +25,6 @@ const BODY_PART_LENGTH = MAX_BODY_LENGTH - 5000;
 export interface PlannedRecord extends Omit<ImportEntry, 'labels' | 'sourceKey'> {
   id: string;
   checklistItems: ChecklistItemContent[];
-}
-
-function splitList<Item>(items: Item[], maxCount: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / maxCount) }, (_, index) =>
-    items.slice(index * maxCount, (index + 1) * maxCount),
-  );
 }
 
 function splitBody(body: string, tagLine: string): string[] {
@@ -73,9 +68,9 @@ export function splitEntry(entry: ImportEntry, id: string): PlannedRecord[] {
   const tagLine =
     labels.length > 0 ? formatTagLine(labels, findTagNames(labels, body, plainTexts)) : '';
   const bodies = splitBody(body, tagLine);
-  const itemLists = splitList(checklistItems, MAX_CHECKLIST_ITEM_COUNT);
+  const itemLists = splitIntoChunks(checklistItems, MAX_CHECKLIST_ITEM_COUNT);
   const photos = entry.attachments.filter((attachment) => attachment.kind === 'photo');
-  const [, ...laterPhotoLists] = splitList(photos, MAX_PHOTO_COUNT);
+  const [, ...laterPhotoLists] = splitIntoChunks(photos, MAX_PHOTO_COUNT);
   const laterPhotos = new Set(laterPhotoLists.flat());
   const attachmentLists = [
     entry.attachments.filter((attachment) => !laterPhotos.has(attachment)),

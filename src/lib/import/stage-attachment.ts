@@ -2,8 +2,8 @@ import type { AppContext } from '@/lib/app-context';
 import { createAttachmentPath, listFilePaths } from '@/lib/attachments/attachment-files';
 import { importPhoto, UnreadablePhotoError } from '@/lib/attachments/import-photo';
 import { withFileWriter } from '@/lib/byte-streams';
+import { getSafeExtension } from '@/lib/file-extension';
 import type { AttachmentContent } from '@/lib/records/types';
-import { getSafeExtension } from '@/lib/transfer/archive-attachments';
 import { createTemporaryPath, removeTemporaryPath } from '@/lib/transfer/temporary-files';
 import type { TransferMonitor } from '@/lib/transfer/transfer-monitor';
 

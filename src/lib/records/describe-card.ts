@@ -1,4 +1,4 @@
-import { formatCount } from '@/lib/format-quantity';
+import { describeAttachmentCounts } from '@/lib/attachments/attachment-counts';
 
 import { LABEL_MARKERS, MOOD_NAMES, TYPE_NAMES } from './display-names';
 import type { OpenRecordCard, RecordCardData } from './types';
@@ -20,7 +20,5 @@ export function describeCardIcons(card: RecordCardData): string {
   const facts = [TYPE_NAMES[card.type]];
   if (card.mood !== null) facts.push(MOOD_NAMES[card.mood]);
   if (card.reminderOffsetMin !== null) facts.push('with a reminder');
-  if (card.photoCount > 0) facts.push(formatCount(card.photoCount, 'photo'));
-  if (card.audioCount > 0) facts.push(formatCount(card.audioCount, 'voice memo'));
-  return facts.join(', ');
+  return [...facts, ...describeAttachmentCounts(card)].join(', ');
 }

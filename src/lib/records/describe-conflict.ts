@@ -1,8 +1,10 @@
-import { formatCount } from '@/lib/format-quantity';
+import { countAttachments, describeAttachmentCounts } from '@/lib/attachments/attachment-counts';
 
-import type { RecordContent } from './types';
+import type { AttachmentContent } from './types';
 
-type Version = Pick<RecordContent, 'attachments'>;
+interface Version {
+  attachments: Pick<AttachmentContent, 'id' | 'kind'>[];
+}
 
 /** Names the attachments that choosing `keptVersion` erases, or returns null if there are none. */
 export function describeErasedAttachments(
@@ -11,12 +13,7 @@ export function describeErasedAttachments(
 ): string | null {
   const keptIds = new Set(keptVersion.attachments.map(({ id }) => id));
   const erased = otherVersion.attachments.filter(({ id }) => !keptIds.has(id));
-  const photoCount = erased.filter(({ kind }) => kind === 'photo').length;
-  const audioCount = erased.length - photoCount;
-  const names = [
-    photoCount > 0 && formatCount(photoCount, 'photo'),
-    audioCount > 0 && formatCount(audioCount, 'voice memo'),
-  ].filter(Boolean);
+  const names = describeAttachmentCounts(countAttachments(erased));
   if (names.length === 0) return null;
   return `Keeping only this version erases ${names.join(' and ')}.`;
 }

@@ -38,6 +38,11 @@ interface RuleIssue {
 
 export type ValidationIssue = LimitIssue | RuleIssue;
 
+/** Returns the checklist row that an issue is about, if it is about a single one. */
+export function getIssueItemId(issue: ValidationIssue): string | undefined {
+  return 'itemId' in issue ? issue.itemId : undefined;
+}
+
 function measureText(field: RecordField, text: string, limit: number): LimitIssue {
   return { code: 'tooLong', field, limit, actual: countCharacters(text) };
 }

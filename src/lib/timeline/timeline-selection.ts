@@ -1,10 +1,10 @@
 // Builds the SELECT that picks a page's record numbers. Each filter is driven by an index that is
 // already in timeline order, so the cost of a page does not grow with the number of records.
 import type { AppContext } from '@/lib/app-context';
+import type { Label } from '@/lib/markdown/labels';
 import { TIMELINE_ORDER } from '@/lib/records/read-cards';
 import { getFirstNumberOfMinute, getLastNumberOfMinute } from '@/lib/records/record-numbers';
 import { IS_OPEN_CONDITION } from '@/lib/records/record-rows';
-import type { LabelKind } from '@/lib/records/types';
 import { listFacetTerms } from '@/lib/search/facet-terms';
 import { toMatchExpression } from '@/lib/search/search-terms';
 import type { SqlValue } from '@/services/sql';
@@ -21,11 +21,6 @@ interface PageRequest {
   filter: TimelineFilter;
   position: TimelinePosition | null;
   rowCount: number;
-}
-
-interface Label {
-  kind: LabelKind;
-  name: string;
 }
 
 const RECORD_KEY = 'records.event_at, records.created_at, records.id';

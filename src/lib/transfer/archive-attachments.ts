@@ -1,3 +1,4 @@
+import { countAttachments, type AttachmentCounts } from '@/lib/attachments/attachment-counts';
 import { copyRange, withFileReader } from '@/lib/byte-streams';
 import { toTimestamp } from '@/lib/dates/timestamps';
 import type { AttachmentContent } from '@/lib/records/types';
@@ -8,28 +9,27 @@ import type { TransferMonitor } from './transfer-monitor';
 
 export interface ArchivedAttachment {
   entryName: string;
-  attachment: Pick<AttachmentContent, 'filePath' | 'bytes' | 'createdAt'>;
+  attachment: Pick<AttachmentContent, 'kind' | 'filePath' | 'bytes' | 'createdAt'>;
 }
 
-/** Returns the extension of `path` in a form that is safe in a file name. */
-export function getSafeExtension(path: string): string {
-  return /\.([a-z\d]{1,8})$/i.exec(path)?.[1]?.toLowerCase() ?? 'bin';
+export interface ArchiveCounts extends AttachmentCounts {
+  /** Attachments whose file is not on the phone. They count as neither photos nor audio. */
+  missingFileCount: number;
 }
 
-/** Streams the files into `zip` as the stage `copyFiles`. Returns the items that have no file. */
-export async function archiveAttachments<Item extends ArchivedAttachment>(
+/** Streams the files into `zip` as the stage `copyFiles`.  */
+export async function archiveAttachments(
   files: FileStore,
   monitor: TransferMonitor,
   zip: ZipWriter,
-  items: Item[],
-): Promise<Item[]> {
+  items: ArchivedAttachment[],
+): Promise<ArchiveCounts> {
   const byteCount = items.reduce((sum, item) => sum + item.attachment.bytes, 0);
   monitor.startStage('copyFiles', byteCount);
-  const missingItems: Item[] = [];
+  const archivedAttachments: ArchivedAttachment['attachment'][] = [];
   for (const item of items) {
     const { filePath, bytes, createdAt } = item.attachment;
     if ((await files.getSize(filePath)) === null) {
-      missingItems.push(item);
       await monitor.advance(bytes);
       continue;
     }
@@ -41,6 +41,8 @@ export async function archiveAttachments<Item extends ArchivedAttachment>(
         }),
       ),
     );
+    archivedAttachments.push(item.attachment);
   }
-  return missingItems;
+  const missingFileCount = items.length - archivedAttachments.length;
+  return { ...countAttachments(archivedAttachments), missingFileCount };
 }

@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '@/lib/database/database';
 import { toTimestamp } from '@/lib/dates/timestamps';
 import type { RecordIdentity } from '@/lib/records/types';
+import { splitIntoChunks } from '@/lib/split';
 
 const IDS_PER_QUERY = 2000;
 
@@ -18,8 +19,7 @@ export async function compareRecords<Incoming extends Pick<RecordIdentity, 'id' 
   records: Incoming[],
 ): Promise<RecordComparison<Incoming>> {
   const groups: RecordComparison<Incoming> = { absent: [], deleted: [], outdated: [], current: [] };
-  for (let start = 0; start < records.length; start += IDS_PER_QUERY) {
-    const batch = records.slice(start, start + IDS_PER_QUERY);
+  for (const batch of splitIntoChunks(records, IDS_PER_QUERY)) {
     const idList = JSON.stringify(batch.map((record) => record.id));
     const rows = await executor.query<{ id: string; updatedAt: number | null }>(
       `SELECT id, updated_at AS updatedAt FROM records WHERE id IN (SELECT value FROM json_each(?))

@@ -1,9 +1,8 @@
 import type { AppContext } from '@/lib/app-context';
+import type { AttachmentCounts } from '@/lib/attachments/attachment-counts';
 
-export interface ContentCounts {
+export interface ContentCounts extends AttachmentCounts {
   recordCount: number;
-  photoCount: number;
-  audioCount: number;
 }
 
 export interface StoredTotals extends ContentCounts {

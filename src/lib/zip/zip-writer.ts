@@ -1,4 +1,5 @@
 import type { ByteSink } from '@/lib/byte-streams';
+import { splitIntoChunks } from '@/lib/split';
 
 import { updateCrc } from './update-crc';
 import {
@@ -183,8 +184,7 @@ export class ZipWriter {
     const directoryOffset = this.offset;
     const entryCount = this.centralHeaders.length;
     const headersPerWrite = 1000;
-    for (let start = 0; start < entryCount; start += headersPerWrite) {
-      const headers = this.centralHeaders.slice(start, start + headersPerWrite);
+    for (const headers of splitIntoChunks(this.centralHeaders, headersPerWrite)) {
       await this.writeBytes(packFields([], ...headers));
     }
     await this.writeBytes(packEndRecords(entryCount, directoryOffset, this.offset));

@@ -7,7 +7,7 @@ import { ThemedText } from '@/components/primitives/themed-text';
 import { Touchable } from '@/components/primitives/touchable';
 import { MIN_TOUCH_SIZE, spacing } from '@/constants/theme';
 import { createId } from '@/lib/create-id';
-import type { ValidationIssue } from '@/lib/records/validation';
+import { getIssueItemId, type ValidationIssue } from '@/lib/records/validation';
 import { describeValidationIssue } from '@/lib/records/validation-messages';
 import { useAppContext } from '@/store/app-context-provider';
 
@@ -15,7 +15,6 @@ import { insertRows } from './checklist-changes';
 import { ChecklistRow } from './checklist-row';
 import { getRequestedSelection } from './editor-input';
 import { getRowFieldId, type EditorState, type UpdateEditor } from './editor-state';
-import { getIssueItemId } from './field-errors';
 import { useDragState } from './use-row-drag';
 
 // More than the first screen shows. Each row has a text field, a gesture and an animated style.

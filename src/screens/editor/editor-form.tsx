@@ -10,11 +10,12 @@ import { ThemedText } from '@/components/primitives/themed-text';
 import { TypeBadge } from '@/components/primitives/type-badge';
 import { SCREEN_MARGIN, spacing, textVariants } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-dates';
+import { describeSealing } from '@/lib/records/describe-sealing';
 import { TYPE_NAMES } from '@/lib/records/display-names';
 import { EditSession } from '@/lib/records/edit-session';
 import type { EditStart } from '@/lib/records/start-edit';
 import type { RecordContent } from '@/lib/records/types';
-import type { ValidationIssue } from '@/lib/records/validation';
+import { getIssueItemId, type ValidationIssue } from '@/lib/records/validation';
 import { useAppContext } from '@/store/app-context-provider';
 
 import { AttachmentButtons } from './attachments/attachment-buttons';
@@ -27,7 +28,6 @@ import { DiscardGuard } from './discard-guard';
 import { EditorFields } from './editor-fields';
 import { createEditorState, focusField } from './editor-state';
 import { EditorToolbar, TOOLBAR_CLEARANCE } from './editor-toolbar';
-import { getIssueItemId } from './field-errors';
 import { useDraft } from './use-draft';
 import { useSave } from './use-save';
 
@@ -134,8 +134,7 @@ export function EditorForm({ start, onSaved }: EditorFormProps): ReactElement {
       {content.releaseAt !== null && (
         <ConfirmSheet
           isVisible={save.status === 'confirmingSeal'}
-          title={`Seal until ${formatter.formatLongDate(content.releaseAt)}?`}
-          message={`It opens that day at ${formatter.formatTime(content.releaseAt)}. Until then you can’t read or edit it, only delete it.`}
+          {...describeSealing(content.releaseAt, formatter)}
           confirmLabel="Seal"
           onConfirm={() => save.answerSeal(true)}
           onCancel={() => save.answerSeal(false)}

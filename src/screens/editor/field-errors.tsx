@@ -1,13 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { FieldError } from '@/components/primitives/field-error';
-import type { RecordField, ValidationIssue } from '@/lib/records/validation';
+import { getIssueItemId, type RecordField, type ValidationIssue } from '@/lib/records/validation';
 import { describeValidationIssue } from '@/lib/records/validation-messages';
-
-/** Returns the checklist row that an issue is about, if it is about a single one. */
-export function getIssueItemId(issue: ValidationIssue): string | undefined {
-  return 'itemId' in issue ? issue.itemId : undefined;
-}
 
 interface FieldErrorsProps {
   issues: ValidationIssue[];

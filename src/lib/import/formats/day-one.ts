@@ -50,7 +50,7 @@ type DayOneEntry = z.infer<typeof entrySchema>;
 
 const UNUSED_FIELDS = ['location', 'weather', 'starred'] as const;
 const MOMENT_LINK = /!\[([^[\]\n]*)\]\(dayone-moment:[^()\s]*\)/g;
-const URL = /https?:\/\/[^\s<>]+/g;
+const WEB_URL = /https?:\/\/[^\s<>]+/g;
 const PUNCTUATION_ESCAPE = new RegExp(
   [
     // The escapes that Markdown needs: a list marker, `!` before a link, `(` after `]`, `\` itself.
@@ -71,7 +71,7 @@ export function isDayOneJournal(json: unknown): json is { entries: unknown[] } {
 /** Day One escapes all punctuation, which breaks URLs and clutters the editor. */
 function removeNeedlessEscapes(text: string): string {
   return text
-    .replace(URL, (url) => url.replace(/\\([-_.#&=?+%~])/g, '$1'))
+    .replace(WEB_URL, (url) => url.replace(/\\([-_.#&=?+%~])/g, '$1'))
     .replace(
       PUNCTUATION_ESCAPE,
       (_match, neededEscape?: string, punctuation?: string, underscore?: string) =>

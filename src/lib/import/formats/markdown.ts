@@ -1,5 +1,5 @@
+import { getExtension } from '@/lib/file-extension';
 import { createEntry } from '@/lib/import/create-entry';
-import { getExtension } from '@/lib/import/source-paths';
 import { escapePlainText } from '@/lib/import/text/escape-plain-text';
 import { trimBlankLines } from '@/lib/import/text/replace-outside-code';
 import type { ImportEntry, ParsedItems, SourceDocument } from '@/lib/import/types';

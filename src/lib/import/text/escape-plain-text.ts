@@ -1,4 +1,4 @@
-const URL = /https?:\/\/[^\s<>*`\\]+/;
+const WEB_URL = /https?:\/\/[^\s<>*`\\]+/;
 const INLINE_SYNTAX = [
   /\\(?=[!-/:-@[-`{-~]|$)/, // an escape or a hard break
   /`/,
@@ -10,7 +10,7 @@ const INLINE_SYNTAX = [
   /&(?=#?\w+;)/, // an entity
 ];
 const URL_OR_INLINE_SYNTAX = new RegExp(
-  `(${URL.source})|${INLINE_SYNTAX.map((pattern) => pattern.source).join('|')}`,
+  `(${WEB_URL.source})|${INLINE_SYNTAX.map((pattern) => pattern.source).join('|')}`,
   'gu',
 );
 // A heading, a quote, a bullet, or a rule, underline or table delimiter.

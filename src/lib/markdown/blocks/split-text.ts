@@ -1,4 +1,4 @@
-import { getCodePointBoundary } from '../truncate-text';
+import { splitAtSeparators } from '@/lib/split';
 
 /** The most text that one block holds, in UTF-16 code units: about one screen. */
 export const MAX_BLOCK_LENGTH = 1500;
@@ -8,23 +8,7 @@ const PREFERRED_SEPARATORS = ['. ', '。', ' '];
 
 /** Splits at a sentence end or a space where there is one. The pieces concatenate to `text`. */
 export function splitText(text: string): string[] {
-  const pieces: string[] = [];
-  let start = 0;
-  while (text.length - start > MAX_BLOCK_LENGTH) {
-    const end = getCodePointBoundary(text, start + MAX_BLOCK_LENGTH);
-    const pieceLength = findPieceLength(text.slice(start, end));
-    pieces.push(text.slice(start, start + pieceLength));
-    start += pieceLength;
-  }
-  return [...pieces, text.slice(start)];
-}
-
-function findPieceLength(candidate: string): number {
-  for (const separator of PREFERRED_SEPARATORS) {
-    const index = candidate.lastIndexOf(separator);
-    if (index > candidate.length / 2) return index + separator.length;
-  }
-  return candidate.length;
+  return splitAtSeparators(text, MAX_BLOCK_LENGTH, PREFERRED_SEPARATORS);
 }
 
 /** Groups consecutive items so that a group of several stays within `MAX_BLOCK_LENGTH`. */

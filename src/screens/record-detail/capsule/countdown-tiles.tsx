@@ -6,7 +6,7 @@ import { ThemedText } from '@/components/primitives/themed-text';
 import { spacing } from '@/constants/theme';
 import { useTextScale } from '@/hooks/use-text-scale';
 import { getCountdown } from '@/lib/dates/countdown';
-import { formatCount } from '@/lib/format-quantity';
+import { formatCount, padNumber } from '@/lib/format-quantity';
 
 // The window width, at the default text size, below which the tiles form two rows.
 const MIN_SINGLE_ROW_WINDOW_WIDTH = 312;
@@ -42,7 +42,7 @@ function CountdownTile({ value, unit }: CountdownTileProps): ReactElement {
   const isSingleRow = useWindowDimensions().width / useTextScale() >= MIN_SINGLE_ROW_WINDOW_WIDTH;
   return (
     <Surface style={[styles.tile, { minWidth: isSingleRow ? '20%' : '45%' }]}>
-      <ThemedText variant="numericLarge">{String(value).padStart(2, '0')}</ThemedText>
+      <ThemedText variant="numericLarge">{padNumber(value)}</ThemedText>
       <ThemedText variant="label" color="textSecondary">
         {unit}
       </ThemedText>
