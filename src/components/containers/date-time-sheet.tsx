@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/composites/button';
 import { Chip } from '@/components/composites/chip';
-import { Sheet } from '@/components/composites/sheet';
 import { TimeChooser } from '@/components/composites/time-chooser';
 import { playSelectionHaptic } from '@/components/haptics';
 import { Icon, type IconName } from '@/components/primitives/icon';
@@ -19,6 +18,7 @@ import { getTimeOfDay, getTimeOnDay } from '@/lib/dates/time-of-day';
 import type { TimeShortcut } from '@/lib/dates/time-shortcuts';
 
 import { DateChooser } from './date-chooser';
+import { Sheet } from './sheet';
 
 // Fits the taller page, so the sheet keeps its height when the page changes.
 const PAGE_MIN_HEIGHT = 352;

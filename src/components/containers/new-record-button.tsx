@@ -1,7 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Sheet } from '@/components/composites/sheet';
 import { Icon } from '@/components/primitives/icon';
 import { ThemedText } from '@/components/primitives/themed-text';
 import { Touchable } from '@/components/primitives/touchable';
@@ -12,6 +11,8 @@ import { useTheme } from '@/hooks/use-theme';
 import type { DayKey } from '@/lib/dates/local-days';
 import { TYPE_DESCRIPTIONS, TYPE_NAMES } from '@/lib/records/display-names';
 import { RECORD_TYPES, type RecordType } from '@/lib/records/types';
+
+import { Sheet } from './sheet';
 
 const BUTTON_SIZE = 56;
 

@@ -5,7 +5,6 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/composites/button';
-import { ConfirmSheet } from '@/components/composites/confirm-sheet';
 import { TransferProgressView } from '@/components/composites/transfer-progress-view';
 import { FieldError } from '@/components/primitives/field-error';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN, spacing } from '@/constants/theme';
@@ -13,6 +12,7 @@ import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useTheme } from '@/hooks/use-theme';
 import type { TransferTask } from '@/hooks/use-transfer-task';
 
+import { ConfirmSheet } from './confirm-sheet';
 import { Screen } from './screen';
 
 interface TransferScreenProps {

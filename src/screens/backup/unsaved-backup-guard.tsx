@@ -2,7 +2,7 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useRef, useState, type ReactElement } from 'react';
 
 import { Button } from '@/components/composites/button';
-import { Sheet } from '@/components/composites/sheet';
+import { Sheet } from '@/components/containers/sheet';
 import { ThemedText } from '@/components/primitives/themed-text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 

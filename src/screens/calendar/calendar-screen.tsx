@@ -1,11 +1,11 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { Sheet } from '@/components/composites/sheet';
 import { LoadErrorView, LoadingView } from '@/components/composites/status-view';
 import { MonthChooser } from '@/components/containers/month-chooser';
 import { NewRecordButton } from '@/components/containers/new-record-button';
 import { Screen } from '@/components/containers/screen';
+import { Sheet } from '@/components/containers/sheet';
 import type { TabParamList } from '@/constants/routes';
 import { useToday } from '@/hooks/use-dates';
 import { getMonthOfDay, type MonthKey } from '@/lib/calendar/months';

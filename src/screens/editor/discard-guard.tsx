@@ -1,7 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/composites/confirm-sheet';
+import { ConfirmSheet } from '@/components/containers/confirm-sheet';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 import { useReportFailure } from '@/hooks/use-report-failure';
 import { logError } from '@/lib/log-error';

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/composites/banner';
 import { Button } from '@/components/composites/button';
-import { ConfirmSheet } from '@/components/composites/confirm-sheet';
+import { ConfirmSheet } from '@/components/containers/confirm-sheet';
 import { Screen } from '@/components/containers/screen';
 import { ThemedText } from '@/components/primitives/themed-text';
 import { TypeBadge } from '@/components/primitives/type-badge';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/composites/list-row';
-import { Sheet, type SheetProps } from '@/components/composites/sheet';
+import { Sheet, type SheetProps } from '@/components/containers/sheet';
 import { Icon } from '@/components/primitives/icon';
 import { spacing } from '@/constants/theme';
 import { useDateFormatter } from '@/hooks/use-dates';

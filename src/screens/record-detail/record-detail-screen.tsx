@@ -1,9 +1,9 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmSheet } from '@/components/composites/confirm-sheet';
 import { IconButton } from '@/components/composites/icon-button';
 import { LoadErrorView, LoadingView, StatusView } from '@/components/composites/status-view';
+import { ConfirmSheet } from '@/components/containers/confirm-sheet';
 import { Screen } from '@/components/containers/screen';
 import type { RootStackParamList } from '@/constants/routes';
 import { useLiveQuery } from '@/hooks/use-live-query';

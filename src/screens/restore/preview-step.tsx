@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/composites/banner';
 import { Button } from '@/components/composites/button';
-import { ConfirmSheet } from '@/components/composites/confirm-sheet';
 import { ContentTiles } from '@/components/composites/count-tiles';
 import { FileCard } from '@/components/composites/file-card';
+import { ConfirmSheet } from '@/components/containers/confirm-sheet';
 import { TransferScreen } from '@/components/containers/transfer-screen';
 import { spacing } from '@/constants/theme';
 import type { TransferTask } from '@/hooks/use-transfer-task';

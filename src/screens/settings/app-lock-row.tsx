@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { Button } from '@/components/composites/button';
 import { SwitchRow } from '@/components/composites/list-row';
-import { Sheet } from '@/components/composites/sheet';
+import { Sheet } from '@/components/containers/sheet';
 import { ThemedText } from '@/components/primitives/themed-text';
 import { useAppLock } from '@/hooks/use-app-lock';
 import { useReportFailure } from '@/hooks/use-report-failure';

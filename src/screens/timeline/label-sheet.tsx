@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/composites/button';
 import { Chip } from '@/components/composites/chip';
-import { Sheet, type SheetProps } from '@/components/composites/sheet';
+import { Sheet, type SheetProps } from '@/components/containers/sheet';
 import { FieldError } from '@/components/primitives/field-error';
 import { ThemedText } from '@/components/primitives/themed-text';
 import { spacing } from '@/constants/theme';

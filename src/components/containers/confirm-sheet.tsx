@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/composites/button';
 import { ThemedText } from '@/components/primitives/themed-text';
 
-import { Button } from './button';
 import { Sheet, type SheetProps } from './sheet';
 
 interface ConfirmSheetProps extends Pick<SheetProps, 'isVisible' | 'title' | 'onHidden'> {

@@ -3,11 +3,11 @@ import { Keyboard, Modal, Platform } from 'react-native';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { AppLockGate } from '@/components/containers/app-lock-gate';
+import { SheetPanel, type SheetPanelProps } from '@/components/composites/sheet-panel';
 import { timings } from '@/components/motion';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
 
-import { SheetPanel, type SheetPanelProps } from './sheet-panel';
+import { AppLockGate } from './app-lock-gate';
 
 export interface SheetProps extends Omit<SheetPanelProps, 'openFraction'> {
   isVisible: boolean;
