@@ -80,6 +80,8 @@ export class PcEditorDriver {
     await this.page.goto(this.link.url);
     await this.submitPin();
     await expect(this.searchField).toBeVisible();
+    // A test that advances the phone's clock would time out a request that is still running.
+    await expect(this.page.getByRole('progressbar', { name: 'Loading records' })).toBeHidden();
   }
 
   /** Signs in to a phone with this one record, and opens it. */

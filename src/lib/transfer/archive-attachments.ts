@@ -17,7 +17,7 @@ export interface ArchiveCounts extends AttachmentCounts {
   missingFileCount: number;
 }
 
-/** Streams the files into `zip` as the stage `copyFiles`.  */
+/** Streams the files into `zip` as the stage `copyFiles`. */
 export async function archiveAttachments(
   files: FileStore,
   monitor: TransferMonitor,
