@@ -1,7 +1,7 @@
 import { expect, test } from './support/app-test';
 import { dragFromDay, getAgendaCards, getDay, getMonthTitle } from './support/calendar';
 
-const preferences = { lastTab: 'Calendar' };
+const preferences = { lastTab: 'Calendar' } as const;
 
 test.describe('days', () => {
   test('labels a day with its date and record count, and gives it a dot per type', async ({

@@ -4,7 +4,7 @@ import { palettes } from '@/constants/theme';
 
 import { expect, test } from './support/app-test';
 
-const preferences = { lastTab: 'Stats' };
+const preferences = { lastTab: 'Stats' } as const;
 
 /** Returns the days whose cells are shaded, once all 84 are drawn. */
 async function listShadedDays(page: Page): Promise<string[]> {

@@ -2,7 +2,7 @@ import { RECORD_TYPES } from '@/lib/records/types';
 
 import { expect, test } from '../support/scene-test';
 
-const preferences = { lastTab: 'Calendar' };
+const preferences = { lastTab: 'Calendar' } as const;
 
 test('Calendar', async ({ app, page, captureScene }) => {
   await app.open({ sample: 'demo', preferences });

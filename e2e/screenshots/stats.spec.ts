@@ -1,6 +1,6 @@
 import { expect, test } from '../support/scene-test';
 
-const preferences = { lastTab: 'Stats' };
+const preferences = { lastTab: 'Stats' } as const;
 
 test('Stats', async ({ app, page, captureScene }) => {
   await app.open({ sample: 'demo', preferences });

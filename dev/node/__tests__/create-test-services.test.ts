@@ -25,7 +25,9 @@ it('writes a picked photo at the requested size', async () => {
   photos.queuedFiles.push({ name: 'photo.jpg', bytes: await createTestImage(40, 20) });
   const [photo] = await photos.pickFromLibrary(1);
 
-  await (await photos.decodeImage(photo.path)).writeJpeg('small.jpg', { width: 8, height: 4 }, 0.8);
+  await (
+    await photos.decodeImage(photo!.path)
+  ).writeJpeg('small.jpg', { width: 8, height: 4 }, 0.8);
 
   expect(await photos.decodeImage('small.jpg')).toMatchObject({ width: 8, height: 4 });
 });

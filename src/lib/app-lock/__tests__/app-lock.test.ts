@@ -1,14 +1,15 @@
 import { getSettings } from '@/lib/settings/settings';
+import type { AuthenticationResult } from '@/services/authentication';
 
-import { createTestContext } from '../../../../dev/node/create-test-context';
+import { createTestContext, type TestContext } from '../../../../dev/node/create-test-context';
 import { AppLock } from '../app-lock';
 
-let context;
+let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function startLock(isEnabled, authenticationResult) {
+async function startLock(isEnabled: boolean, authenticationResult: AuthenticationResult) {
   context.services.authentication.result = authenticationResult;
   const appLock = new AppLock(context, isEnabled);
   appLock.start();
@@ -21,7 +22,7 @@ it.each([
   ['cancelled', 'locked'],
   ['failed', 'locked'],
   ['unavailable', 'unlocked'],
-])('launches to the authentication result %s as %s', async (result, expectedState) => {
+] as const)('launches to the authentication result %s as %s', async (result, expectedState) => {
   expect((await startLock(true, result)).getState()).toBe(expectedState);
 });
 
@@ -29,7 +30,7 @@ it.each([
   [59_999, 'unlocked'],
   [60_000, 'locked'],
   [-1, 'locked'],
-])('returns after %i ms in the background as %s', async (elapsedMs, expectedState) => {
+] as const)('returns after %i ms in the background as %s', async (elapsedMs, expectedState) => {
   const { authentication, clock, lifecycle } = context.services;
   const appLock = await startLock(true, 'success');
   authentication.result = 'cancelled';
@@ -63,7 +64,7 @@ it.each([
   ['success', true],
   ['cancelled', false],
   ['unavailable', false],
-])('after turning on with the result %s, stores %s', async (result, expectedSetting) => {
+] as const)('after turning on with the result %s, stores %s', async (result, expectedSetting) => {
   await (await startLock(false, result)).setEnabled(true);
   expect((await getSettings(context)).isAppLockEnabled).toBe(expectedSetting);
 });
@@ -72,7 +73,7 @@ it.each([
   ['success', 'off'],
   ['failed', 'unlocked'],
   ['unavailable', 'off'],
-])('after turning off with the result %s, is %s', async (result, expectedState) => {
+] as const)('after turning off with the result %s, is %s', async (result, expectedState) => {
   const appLock = await startLock(true, 'success');
   context.services.authentication.result = result;
   await appLock.setEnabled(false);

@@ -3,7 +3,7 @@ import { continueList, toggleList } from '../list-commands';
 import { toggleBold } from '../toggle-bold';
 
 // In these tests one `|` marks the cursor, and two mark a selection.
-function parseState(markedText) {
+function parseState(markedText: string) {
   const start = markedText.indexOf('|');
   const end = Math.max(start, markedText.lastIndexOf('|') - 1);
   return { text: markedText.replaceAll('|', ''), selection: { start, end } };
@@ -28,7 +28,7 @@ it.each([
   ['bullet', '- tent|', 'tent|'],
   ['checkbox', '- tent|', '- [ ] tent|'],
   ['checkbox', '|tent\nstove|\nmap', '- [ ] tent\n- [ ] stove|\nmap'],
-])('the %s command turns %j into %j', (style, input, expected) => {
+] as const)('the %s command turns %j into %j', (style, input, expected) => {
   expect(toggleList(parseState(input), style)).toEqual(parseState(expected));
 });
 
@@ -55,7 +55,7 @@ it.each(['kim@exa|', 'C#|', '#done |', '##|'])('finds no partial label in %j', (
 
 it('completes a label without doubling the space after it', () => {
   const state = parseState('Run #he| today');
-  expect(completeLabel(state.text, findPartialLabel(state), 'health')).toEqual(
+  expect(completeLabel(state.text, findPartialLabel(state)!, 'health')).toEqual(
     parseState('Run #health |today'),
   );
 });

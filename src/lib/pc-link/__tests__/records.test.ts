@@ -109,7 +109,7 @@ describe('POST /records', () => {
 
   it('reports a failed write without its internal cause', async () => {
     jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
-    link.context.services.sqlFaults.setFault({ mode: 'fail', pattern: /INSERT INTO records/ });
+    link.context.services.sqlFaults.setFault({ mode: 'fail', pattern: 'INSERT INTO records' });
 
     const { status, body } = await postRecord({ type: 'memo', title: 'a' });
 

@@ -1,13 +1,20 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { createTestContext } from '../../../../dev/node/create-test-context';
+import { createTestContext, type TestContext } from '../../../../dev/node/create-test-context';
 import { deleteRecord } from '../delete-record';
 import { storeDraft } from '../drafts';
 import { listLabelCounts } from '../label-counts';
-import { createAttachment, createItems, createRecord, updateRecord } from './record-helpers';
+import {
+  createAttachment,
+  createItems,
+  createOpenRecord,
+  createRecord,
+  getOpenRecord,
+  updateRecord,
+} from './record-helpers';
 
-let context;
+let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
 });
@@ -19,8 +26,9 @@ function readAllStoredBytes() {
 }
 
 it('leaves no word of the record, its earlier version or its draft on disk', async () => {
-  const first = await createRecord(context, { title: 'zebraone', body: '#zebratwo' });
-  const record = await updateRecord(context, first, { checklistItems: createItems('zebrathree') });
+  const first = await createOpenRecord(context, { title: 'zebraone', body: '#zebratwo' });
+  await updateRecord(context, first, { checklistItems: createItems('zebrathree') });
+  const record = await getOpenRecord(context, first.id);
   await storeDraft(context, { recordId: record.id, baseUpdatedAt: null, content: record });
   expect(readAllStoredBytes().includes('zebra')).toBe(true);
 

@@ -1,8 +1,8 @@
 import { describeErasedAttachments } from '../describe-conflict';
 
-const FIRST_PHOTO = { id: 'first', kind: 'photo' };
-const SECOND_PHOTO = { id: 'second', kind: 'photo' };
-const VOICE_MEMO = { id: 'voice', kind: 'audio' };
+const FIRST_PHOTO = { id: 'first', kind: 'photo' } as const;
+const SECOND_PHOTO = { id: 'second', kind: 'photo' } as const;
+const VOICE_MEMO = { id: 'voice', kind: 'audio' } as const;
 
 it('names what only the other version has, although both have one photo', () => {
   const keptVersion = { attachments: [FIRST_PHOTO] };

@@ -1,15 +1,16 @@
 import { listTimeline } from '@/lib/timeline/list-timeline';
 
-import { createTestContext } from '../../../../dev/node/create-test-context';
+import { createTestContext, type TestContext } from '../../../../dev/node/create-test-context';
 import { getCardText } from '../display-names';
+import type { RecordContent } from '../types';
 import { createItems, createRecord } from './record-helpers';
 
-let context;
+let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
 });
 
-it.each([
+it.each<[Partial<RecordContent>, string, string]>([
   [{ title: 'Trip', body: 'Leave early' }, 'Trip', 'Leave early'],
   [{ body: '# **Bold** plans\nLeave early' }, 'Bold plans', 'Leave early'],
   [{ type: 'emotion', mood: 4, body: 'Quiet day' }, 'Good', 'Quiet day'],
@@ -24,5 +25,5 @@ it.each([
 ])('shows %j on a card as %j and %j', async (fields, heading, excerpt) => {
   await createRecord(context, fields);
   const [card] = (await listTimeline(context)).records;
-  expect(getCardText(card)).toEqual({ heading, excerpt });
+  expect(getCardText(card!)).toEqual({ heading, excerpt });
 });

@@ -1,31 +1,37 @@
 import { removeOrphanFiles } from '@/lib/attachments/attachment-files';
 
-import { createTestContext, restartTestContext } from '../../../../dev/node/create-test-context';
+import {
+  createTestContext,
+  restartTestContext,
+  type TestContext,
+} from '../../../../dev/node/create-test-context';
 import { deleteRecord } from '../delete-record';
 import { listDrafts } from '../drafts';
 import { EditSession } from '../edit-session';
 import { RecordSealedError } from '../errors';
-import { getRecord } from '../read-records';
 import { startDuplicate, startNewRecord, startRecordEdit } from '../start-edit';
+import type { OpenRecord, RecordContent } from '../types';
 import {
   createAttachment,
   createItems,
+  createOpenRecord,
   createRecord,
   DAY_MS,
+  getOpenRecord,
   getTimeFromNow,
   listTitles,
   updateRecord,
 } from './record-helpers';
 
-let context;
+let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
 });
 
 describe('a session for a new record', () => {
-  let session;
-  let blankContent;
-  let content;
+  let session: EditSession;
+  let blankContent: RecordContent;
+  let content: RecordContent;
   beforeEach(() => {
     const start = startNewRecord(context, 'todo');
     session = new EditSession(context, start);
@@ -45,7 +51,7 @@ describe('a session for a new record', () => {
     const nextLaunch = await restartTestContext(context);
     await removeOrphanFiles(nextLaunch);
     expect(await listDrafts(nextLaunch)).toMatchObject([{ content: { title: 'Plans' } }]);
-    expect(await nextLaunch.services.files.list('attachments')).toEqual([attachments[0].filePath]);
+    expect(await nextLaunch.services.files.list('attachments')).toEqual([attachments[0]!.filePath]);
   });
 
   it('removes the draft when the changes are undone', async () => {
@@ -85,7 +91,7 @@ it('saves as a new record, with its files, after PC Link deleted the original', 
   const copy = await session.detachAsCopy(content);
   await session.save(copy);
   expect(await listTitles(context)).toEqual(['Mine']);
-  expect(await context.services.files.list('attachments')).toEqual([copy.attachments[0].filePath]);
+  expect(await context.services.files.list('attachments')).toEqual([copy.attachments[0]!.filePath]);
 });
 
 it('starts a record on the given day at the current time of day', () => {
@@ -110,29 +116,30 @@ it('duplicates to now, with the same duration, no reminder and unticked rows', a
 });
 
 describe('a session whose record changes before it has a draft', () => {
-  let record;
-  let session;
-  let content;
+  let record: OpenRecord;
+  let session: EditSession;
+  let content: RecordContent;
   const listFiles = () => context.services.files.list('attachments');
 
   beforeEach(async () => {
-    record = await createRecord(context, { attachments: [await createAttachment(context)] });
+    record = await createOpenRecord(context, { attachments: [await createAttachment(context)] });
     const start = await startRecordEdit(context, record.id);
     session = new EditSession(context, start);
     content = { ...start.edit.content, title: 'Mine' };
   });
 
   it('saves its version with a file that the other version removed', async () => {
-    session.rebaseOnto(await updateRecord(context, record, { title: 'PC', attachments: [] }));
+    await updateRecord(context, record, { title: 'PC', attachments: [] });
+    session.rebaseOnto(await getOpenRecord(context, record.id));
     await session.save(content);
-    expect(await listFiles()).toEqual([record.attachments[0].filePath]);
+    expect(await listFiles()).toEqual([record.attachments[0]!.filePath]);
   });
 
   it('saves a copy with the files of the deleted record', async () => {
     await deleteRecord(context, record.id, { shouldKeepDraft: true });
     const copy = await session.detachAsCopy(content);
     await session.save(copy);
-    expect(await listFiles()).toEqual([copy.attachments[0].filePath]);
+    expect(await listFiles()).toEqual([copy.attachments[0]!.filePath]);
   });
 
   it('removes the files of the deleted record when it is discarded', async () => {
@@ -143,7 +150,7 @@ describe('a session whose record changes before it has a draft', () => {
 });
 
 describe('the draft of an opened capsule that PC Link seals again', () => {
-  let recordId;
+  let recordId: string;
 
   beforeEach(async () => {
     const releaseAt = getTimeFromNow(context, DAY_MS);
@@ -151,7 +158,7 @@ describe('the draft of an opened capsule that PC Link seals again', () => {
     context.services.clock.advance(DAY_MS);
     const start = await startRecordEdit(context, recordId);
     await new EditSession(context, start).suspend({ ...start.edit.content, title: 'Typed' });
-    await updateRecord(context, await getRecord(context, recordId), {
+    await updateRecord(context, await getOpenRecord(context, recordId), {
       releaseAt: getTimeFromNow(context, DAY_MS),
     });
   });

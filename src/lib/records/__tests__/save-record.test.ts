@@ -1,11 +1,13 @@
-import { createTestContext } from '../../../../dev/node/create-test-context';
+import { createTestContext, type TestContext } from '../../../../dev/node/create-test-context';
 import { deleteRecord } from '../delete-record';
-import { RecordConflictError, RecordNotFoundError } from '../errors';
+import { RecordConflictError, RecordNotFoundError, type RecordValidationError } from '../errors';
 import { getRecord } from '../read-records';
+import type { OpenRecord, RecordContent } from '../types';
 import { describeValidationIssue } from '../validation-messages';
 import {
   createAttachment,
   createItems,
+  createOpenRecord,
   createRecord,
   DAY_MS,
   getTimeFromNow,
@@ -14,19 +16,20 @@ import {
   updateRecord,
 } from './record-helpers';
 
-let context;
+let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
 });
 
-const getMessages = (saving) =>
-  saving.then(
+function getMessages(saving: Promise<unknown>): Promise<string[]> {
+  return saving.then(
     () => [],
-    (error) => error.issues.map(describeValidationIssue),
+    (error: RecordValidationError) => error.issues.map(describeValidationIssue),
   );
+}
 
 describe('a new record', () => {
-  it.each([
+  it.each<[string, Partial<RecordContent>]>([
     ['a title', { title: 'Plans' }],
     ['a body', { body: 'Plans' }],
     ['a checklist row', { type: 'todo', checklistItems: createItems('tent') }],
@@ -42,7 +45,7 @@ describe('a new record', () => {
   });
 
   it('derives tags, people and links', async () => {
-    const record = await createRecord(context, {
+    const record = await createOpenRecord(context, {
       title: '#Trip',
       body: 'with @Sam https://example.org/a.',
     });
@@ -55,7 +58,7 @@ describe('a new record', () => {
 
   it('drops blank checklist rows', async () => {
     const checklistItems = createItems('tent', '  ', 'stove');
-    const record = await createRecord(context, { type: 'todo', checklistItems });
+    const record = await createOpenRecord(context, { type: 'todo', checklistItems });
     expect(record.checklistItems).toMatchObject([
       { text: 'tent', order: 0 },
       { text: 'stove', order: 1 },
@@ -73,7 +76,7 @@ describe('a new record', () => {
 });
 
 describe('validation', () => {
-  it.each([
+  it.each<[Partial<RecordContent>, string]>([
     [{ title: ' ', body: '\n' }, 'Write something or add an attachment first.'],
     [{ type: 'emotion', body: 'Tired' }, 'Choose a mood first.'],
     [{ title: 'x'.repeat(121) }, 'The title can have up to 120 characters. This one has 121.'],
@@ -102,7 +105,7 @@ describe('validation', () => {
     [MINUTE_MS, 1],
     [MINUTE_MS + 1, 0],
   ])('gives a release in %i ms %i issues', async (durationMs, issueCount) => {
-    const fields = {
+    const fields: Partial<RecordContent> = {
       type: 'capsule',
       body: 'Hello',
       releaseAt: getTimeFromNow(context, durationMs),
@@ -111,7 +114,7 @@ describe('validation', () => {
   });
 
   it('rejects a new reminder in the past', async () => {
-    const fields = {
+    const fields: Partial<RecordContent> = {
       title: 'Call',
       eventAt: getTimeFromNow(context, 5 * MINUTE_MS),
       reminderOffsetMin: 60,
@@ -120,10 +123,10 @@ describe('validation', () => {
   });
 
   describe('after the reminder fired', () => {
-    let record;
+    let record: OpenRecord;
     beforeEach(async () => {
       const eventAt = getTimeFromNow(context, DAY_MS);
-      record = await createRecord(context, { title: 'Cal', eventAt, reminderOffsetMin: 60 });
+      record = await createOpenRecord(context, { title: 'Cal', eventAt, reminderOffsetMin: 60 });
       context.services.clock.advance(2 * DAY_MS);
     });
 
@@ -139,9 +142,9 @@ describe('validation', () => {
 });
 
 describe('an edit', () => {
-  let record;
+  let record: OpenRecord;
   beforeEach(async () => {
-    record = await createRecord(context, { title: 'First', body: '#old' });
+    record = await createOpenRecord(context, { title: 'First', body: '#old' });
   });
 
   it('increases updatedAt although the clock moved back', async () => {

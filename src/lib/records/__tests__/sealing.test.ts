@@ -1,6 +1,6 @@
 import { listTimeline } from '@/lib/timeline/list-timeline';
 
-import { createTestContext } from '../../../../dev/node/create-test-context';
+import { createTestContext, type TestContext } from '../../../../dev/node/create-test-context';
 import { deleteRecord } from '../delete-record';
 import { RecordSealedError } from '../errors';
 import { listLabelCounts } from '../label-counts';
@@ -9,25 +9,24 @@ import { createDefaultContent } from '../record-content';
 import { setChecklistItemDone } from '../set-checkbox';
 import { startDuplicate } from '../start-edit';
 import { watchTimeChanges } from '../time-changes';
+import type { StoredRecord } from '../types';
 import {
   createAttachment,
   createItems,
   createRecord,
+  getOpenRecord,
   getTimeFromNow,
   listTitles,
   MINUTE_MS,
   updateRecord,
 } from './record-helpers';
 
-let context;
-beforeEach(async () => {
-  context = await createTestContext();
-});
-
 const SEAL_MS = 10 * MINUTE_MS;
 
-let capsule;
+let context: TestContext;
+let capsule: StoredRecord;
 beforeEach(async () => {
+  context = await createTestContext();
   capsule = await createRecord(context, {
     type: 'capsule',
     title: 'Letter',
@@ -110,7 +109,7 @@ describe('a released capsule', () => {
   });
 
   it('can be edited with its past release time', async () => {
-    const record = await getRecord(context, capsule.id);
+    const record = await getOpenRecord(context, capsule.id);
     expect(await updateRecord(context, record, { body: 'Read' })).toMatchObject({ body: 'Read' });
   });
 });

@@ -1,25 +1,32 @@
 /** @jest-environment ./dev/jest/time-zone-environment.js */
 import {
+  createOpenRecord,
   createRecord,
   DAY_MS,
+  getOpenRecord,
   getTimeFromNow,
   MINUTE_MS,
   updateRecord,
 } from '@/lib/records/__tests__/record-helpers';
 import { deleteRecord } from '@/lib/records/delete-record';
-import { getRecord } from '@/lib/records/read-records';
+import type { RecordContent } from '@/lib/records/types';
 import { updateSetting } from '@/lib/settings/settings';
 
+import type { FakeNotifier } from '../../../../dev/fake-notifier';
 import { setTimeZone } from '../../../../dev/jest/set-time-zone';
-import { createTestContext, restartTestContext } from '../../../../dev/node/create-test-context';
+import {
+  createTestContext,
+  restartTestContext,
+  type TestContext,
+} from '../../../../dev/node/create-test-context';
 import { requestPermissionIfNeeded } from '../reminder-permissions';
-import { startReminderSync } from '../reminder-sync';
+import { startReminderSync, type ReminderSync } from '../reminder-sync';
 
-let context;
-let notifier;
-let sync;
+let context: TestContext;
+let notifier: FakeNotifier;
+let sync: ReminderSync;
 
-async function launch(launchContext) {
+async function launch(launchContext: TestContext) {
   context = launchContext;
   notifier = context.services.notifier;
   sync = startReminderSync(context);
@@ -29,9 +36,9 @@ async function launch(launchContext) {
 beforeEach(async () => launch(await createTestContext()));
 afterEach(() => jest.restoreAllMocks());
 
-async function createReminder(minuteCount, fields = {}) {
+async function createReminder(minuteCount: number, fields: Partial<RecordContent> = {}) {
   const eventAt = getTimeFromNow(context, minuteCount * MINUTE_MS);
-  const record = await createRecord(context, {
+  const record = await createOpenRecord(context, {
     title: 'Dentist',
     eventAt,
     reminderOffsetMin: 0,
@@ -48,15 +55,18 @@ async function listPending() {
 
 const resume = () => context.changes.emit({ cause: 'time' });
 
-it.each([0, 10, 60, 1440])('fires %i minutes before the event', async (reminderOffsetMin) => {
-  await createReminder(2000, { reminderOffsetMin });
-  const fireAt = context.services.clock.now() + (2000 - reminderOffsetMin) * MINUTE_MS;
-  expect(await listPending()).toMatchObject([{ title: 'Dentist', fireAt }]);
-});
+it.each([0, 10, 60, 1440] as const)(
+  'fires %i minutes before the event',
+  async (reminderOffsetMin) => {
+    await createReminder(2000, { reminderOffsetMin });
+    const fireAt = context.services.clock.now() + (2000 - reminderOffsetMin) * MINUTE_MS;
+    expect(await listPending()).toMatchObject([{ title: 'Dentist', fireAt }]);
+  },
+);
 
 it('stores the notification id', async () => {
   const { id } = await createReminder(15);
-  expect((await getRecord(context, id)).notificationId).toBe(id);
+  expect((await getOpenRecord(context, id)).notificationId).toBe(id);
 });
 
 it('shows the first line of a record without a title', async () => {
@@ -87,13 +97,13 @@ it('reschedules after an edit', async () => {
 });
 
 it('schedules the newer version of a record that is saved while it is being scheduled', async () => {
-  const record = await createRecord(context, {
+  const record = await createOpenRecord(context, {
     title: 'Old',
     eventAt: getTimeFromNow(context, DAY_MS),
   });
   const schedule = notifier.schedule.bind(notifier);
   jest.spyOn(notifier, 'schedule').mockImplementationOnce(async (...parameters) => {
-    await updateRecord(context, await getRecord(context, record.id), { title: 'New' });
+    await updateRecord(context, await getOpenRecord(context, record.id), { title: 'New' });
     return schedule(...parameters);
   });
   await updateRecord(context, record, { reminderOffsetMin: 0 });
@@ -181,7 +191,7 @@ it('saves when scheduling fails, and retries at the next launch', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   notifier.scheduleError = new Error('alarm service unavailable');
   const { id } = await createReminder(15);
-  expect((await getRecord(context, id)).notificationId).toBeNull();
+  expect((await getOpenRecord(context, id)).notificationId).toBeNull();
   await launch(await restartTestContext(context));
   expect(await listPending()).toMatchObject([{ id }]);
 });
@@ -207,7 +217,7 @@ it('asks for permission only once there is a reminder', async () => {
 describe('with 70 reminders', () => {
   const listPendingMinutes = async () =>
     (await listPending()).map(({ title }) => Number(title)).sort((first, second) => first - second);
-  const createRange = (first) => Array.from({ length: 60 }, (_, index) => first + index);
+  const createRange = (first: number) => Array.from({ length: 60 }, (_, index) => first + index);
 
   beforeEach(async () => {
     for (let minute = 70; minute >= 1; minute -= 1)

@@ -1,4 +1,5 @@
 import {
+  createOpenRecord,
   createRecord,
   DAY_MS,
   getTimeFromNow,
@@ -6,18 +7,18 @@ import {
   updateRecord,
 } from '@/lib/records/__tests__/record-helpers';
 
-import { createTestContext } from '../../../../dev/node/create-test-context';
+import { createTestContext, type TestContext } from '../../../../dev/node/create-test-context';
 import { clearIndex } from '../search-index';
 
-let context;
+let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
 });
 
-const readTable = (name) => context.database.query(`SELECT * FROM ${name}`);
+const readTable = (name: string) => context.database.query(`SELECT * FROM ${name}`);
 
 it('writes no index page for an edit that keeps the text', async () => {
-  const record = await createRecord(context, { type: 'emotion', mood: 2, body: 'Rain #walks' });
+  const record = await createOpenRecord(context, { type: 'emotion', mood: 2, body: 'Rain #walks' });
   await createRecord(context, { body: 'In the same minute' });
   const expectedPages = await readTable('record_search_index_data');
 
@@ -27,7 +28,7 @@ it('writes no index page for an edit that keeps the text', async () => {
 });
 
 it('finds a record in its new position after only its time changed', async () => {
-  const record = await createRecord(context, { title: 'Moved', body: 'Rain' });
+  const record = await createOpenRecord(context, { title: 'Moved', body: 'Rain' });
   await createRecord(context, { title: 'Kept', body: 'Rain' });
 
   await updateRecord(context, record, { eventAt: getTimeFromNow(context, -DAY_MS) });
@@ -36,7 +37,7 @@ it('finds a record in its new position after only its time changed', async () =>
 });
 
 it('filters by a tag that an edit made from an existing word', async () => {
-  const record = await createRecord(context, { title: 'Rain', body: 'walks' });
+  const record = await createOpenRecord(context, { title: 'Rain', body: 'walks' });
 
   await updateRecord(context, record, { body: '#walks' });
 

@@ -7,20 +7,20 @@ import {
   listTitles,
 } from '@/lib/records/__tests__/record-helpers';
 
-import { createTestContext } from '../../../../dev/node/create-test-context';
-import { completeRecord, seedRecords } from '../../../../dev/sample-data/seed-records';
+import { createTestContext, type TestContext } from '../../../../dev/node/create-test-context';
+import { seedPartialRecords, type SeedRecord } from '../../../../dev/sample-data/seed-records';
 import { getHiddenUpcoming, listTimeline } from '../list-timeline';
 import { InvalidCursorError } from '../timeline-cursor';
-import { EMPTY_FILTER } from '../timeline-filter';
+import { EMPTY_FILTER, type TimelineFilter } from '../timeline-filter';
 
-let context;
+let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
 });
 
-async function listAllIds(listContext, filter) {
-  const ids = [];
-  let cursor = null;
+async function listAllIds(listContext: TestContext, filter: Partial<TimelineFilter>) {
+  const ids: string[] = [];
+  let cursor: string | null = null;
   do {
     const page = await listTimeline(listContext, { ...EMPTY_FILTER, ...filter }, cursor);
     ids.push(...page.records.map((card) => card.id));
@@ -29,9 +29,11 @@ async function listAllIds(listContext, filter) {
   return ids;
 }
 
-const getSortKey = ({ eventAt, createdAt, id }) => `${eventAt} ${createdAt} ${id}`;
+type Fields = Pick<SeedRecord, 'id' | 'type' | 'body' | 'eventAt' | 'createdAt'>;
 
-it.each([
+const getSortKey = ({ eventAt, createdAt, id }: Fields) => `${eventAt} ${createdAt} ${id}`;
+
+it.each<[Partial<TimelineFilter>, (record: Fields) => boolean]>([
   [{}, () => true],
   [{ type: 'idea' }, (record) => record.type === 'idea'],
   [{ tag: 'red' }, (record) => record.body.includes('#red')],
@@ -63,10 +65,7 @@ it.each([
   await fc.assert(
     fc.asyncProperty(dataSet, async (records) => {
       const runContext = await createTestContext();
-      await seedRecords(
-        runContext,
-        records.map((record) => completeRecord(runContext, record)),
-      );
+      await seedPartialRecords(runContext, records);
       const expectedIds = records
         .filter(isMatch)
         .sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1))
@@ -100,7 +99,7 @@ it('rejects a malformed cursor', async () => {
 });
 
 describe('upcoming records', () => {
-  async function createDailyRecords(lastDay) {
+  async function createDailyRecords(lastDay: number) {
     for (let day = 0; day <= lastDay; day += 1) {
       await createRecord(context, {
         title: `${day}`,

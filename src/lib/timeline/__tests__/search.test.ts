@@ -2,9 +2,9 @@ import * as fc from 'fast-check';
 
 import { createItems, createRecord, listTitles } from '@/lib/records/__tests__/record-helpers';
 
-import { createTestContext } from '../../../../dev/node/create-test-context';
+import { createTestContext, type TestContext } from '../../../../dev/node/create-test-context';
 
-let context;
+let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
 });

@@ -2,6 +2,7 @@ import {
   getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
+  type ImagePickerResult,
 } from 'expo-image-picker';
 
 import { createPhotoService } from '../photos';
@@ -27,10 +28,12 @@ jest.mock('../../../../modules/daystrand-device', () => ({}));
 
 const photos = createPhotoService();
 
-function createPickerResult(...fileNames: (string | null)[]) {
+function createPickerResult(...fileNames: (string | null)[]): ImagePickerResult {
   const assets = fileNames.map((fileName, index) => ({
     uri: writeFile(Paths.cache, `ImagePicker/${index}.jpg`, `photo ${index}`).uri,
     fileName,
+    width: 4000,
+    height: 3000,
   }));
   return { canceled: false, assets };
 }
@@ -62,7 +65,9 @@ describe('picking', () => {
 
   it("keeps the user's own file when Android returns its content URI", async () => {
     const { uri } = writeFile(getExternalDirectory(), 'unknown-type', 'photo');
-    jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [{ uri }] });
+    jest
+      .mocked(launchImageLibraryAsync)
+      .mockResolvedValue({ canceled: false, assets: [{ uri, width: 4000, height: 3000 }] });
     await photos.pickFromLibrary(10);
     expect(listFilesRecursively(getExternalDirectory())).toEqual(['unknown-type']);
   });

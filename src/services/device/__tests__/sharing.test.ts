@@ -1,4 +1,4 @@
-import { getDocumentAsync } from 'expo-document-picker';
+import { getDocumentAsync, type DocumentPickerResult } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
 
 import { createSharingService } from '../sharing';
@@ -22,13 +22,13 @@ const MIME_TYPE = 'application/octet-stream';
 const sharing = createSharingService();
 
 /** iOS copies every picked file into an inbox, before the optional copy into the cache. */
-async function pickDocument({ copyToCacheDirectory = true } = {}) {
+async function pickDocument({ copyToCacheDirectory = true } = {}): Promise<DocumentPickerResult> {
   let file =
     Platform.OS === 'ios'
       ? writeFile(Paths.cache, 'Inbox/notes.nhb', 'content')
       : writeFile(getExternalDirectory(), 'notes.nhb', 'content');
   if (copyToCacheDirectory) file = writeFile(Paths.cache, 'DocumentPicker/copy.nhb', 'content');
-  return { canceled: false, assets: [{ uri: file.uri, name: 'notes.nhb' }] };
+  return { canceled: false, assets: [{ uri: file.uri, name: 'notes.nhb', lastModified: 0 }] };
 }
 
 function saveBackup(): Promise<boolean> {
