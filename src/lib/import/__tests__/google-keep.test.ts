@@ -62,6 +62,16 @@ describe('Google Keep import', () => {
     expect(getNoticeNames(preview, 'trashed')).toEqual(['Note.json']);
   });
 
+  it.each([
+    ['font-weight:700', ['text formatting']],
+    ['font-weight:400', []],
+  ])('reports text styled with %s as skipping %j', async (style, expectedNames) => {
+    const textContentHtml = `<p><span style="${style}">Ask Sam</span></p>`;
+    const { preview } = await importNote({ textContent: 'Ask Sam', textContentHtml });
+
+    expect(getNoticeNames(preview, 'unusedField')).toEqual(expectedNames);
+  });
+
   it('makes no records of the HTML twins and the list of labels', async () => {
     const { records } = await importNote(
       { textContent: 'Once' },

@@ -14,9 +14,13 @@ const microsecondsSchema = z.coerce
   .optional()
   .transform((microseconds) => (microseconds ? toRecordTime(microseconds / 1000) : null));
 
+// Keep styles every span, so only these values mean that the user formatted something.
+const FORMATTING = /<h[12]\b|font-weight:700|font-style:italic|text-decoration:underline/;
+
 const noteSchema = z.object({
   title: z.string().nullish(),
   textContent: z.string().nullish(),
+  textContentHtml: z.string().nullish(),
   listContent: z
     .array(z.object({ text: z.string().nullish(), isChecked: z.boolean().nullish() }))
     .nullish(),
@@ -63,6 +67,9 @@ export function* parseKeepNote(json: unknown, document: SourceDocument): ParsedI
   if (note.isPinned) yield { reason: 'unusedField', sourceName: 'pinned' };
   if (note.isArchived) yield { reason: 'unusedField', sourceName: 'archived' };
   if (note.color && note.color !== 'DEFAULT') yield { reason: 'unusedField', sourceName: 'color' };
+  if (FORMATTING.test(note.textContentHtml ?? '')) {
+    yield { reason: 'unusedField', sourceName: 'text formatting' };
+  }
 
   const title = (note.title ?? '').replace(/\s+/g, ' ');
   const items = note.listContent ?? [];
