@@ -1,10 +1,11 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 
 import { Button } from '@/components/composites/button';
 import { Sheet } from '@/components/containers/sheet';
 import { ThemedText } from '@/components/primitives/themed-text';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLeaveQuestion } from '@/hooks/use-leave-question';
 
 interface UnsavedBackupGuardProps {
   isSaved: boolean;
@@ -17,40 +18,30 @@ export function UnsavedBackupGuard({
   onConfirmSaved,
 }: UnsavedBackupGuardProps): ReactElement {
   const navigation = useAppNavigation();
-  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  const confirmedAction = useRef<NavigationAction | null>(null);
+  const question = useLeaveQuestion((action) => navigation.dispatch(action));
 
   usePreventRemove(!isSaved, ({ data: { action } }) => {
     // A screen that a notification opened above this one can go back past it.
-    if (navigation.isFocused()) setPendingAction(action);
+    if (navigation.isFocused()) question.show(action);
     else navigation.dispatch(action);
   });
 
-  function confirmLeaving(): void {
-    if (pendingAction) confirmedAction.current = pendingAction;
-    setPendingAction(null);
-  }
-
   function confirmSaved(): void {
     onConfirmSaved();
-    confirmLeaving();
-  }
-
-  function leaveIfConfirmed(): void {
-    if (confirmedAction.current) navigation.dispatch(confirmedAction.current);
+    question.confirm();
   }
 
   return (
     <Sheet
-      isVisible={pendingAction !== null}
+      isVisible={question.isVisible}
       title="Did you save the file?"
-      onClose={() => setPendingAction(null)}
-      onHidden={leaveIfConfirmed}
+      onClose={question.cancel}
+      onHidden={question.handleHidden}
       footer={
         <>
           <Button label="Yes, it’s saved" onPress={confirmSaved} />
-          <Button label="Leave without a backup" variant="secondary" onPress={confirmLeaving} />
-          <Button label="Not yet" variant="plain" onPress={() => setPendingAction(null)} />
+          <Button label="Leave without a backup" variant="secondary" onPress={question.confirm} />
+          <Button label="Not yet" variant="plain" onPress={question.cancel} />
         </>
       }
     >

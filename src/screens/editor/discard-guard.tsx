@@ -1,8 +1,9 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 
 import { ConfirmSheet } from '@/components/containers/confirm-sheet';
 import { useAppNavigation } from '@/hooks/use-app-navigation';
+import { useLeaveQuestion } from '@/hooks/use-leave-question';
 import { useReportFailure } from '@/hooks/use-report-failure';
 import { logError } from '@/lib/log-error';
 import type { EditSession } from '@/lib/records/edit-session';
@@ -19,13 +20,17 @@ interface DiscardGuardProps {
 export function DiscardGuard({ session, content, isAttaching }: DiscardGuardProps): ReactElement {
   const navigation = useAppNavigation();
   const reportFailure = useReportFailure();
-  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(null);
-  const confirmedAction = useRef<NavigationAction | null>(null);
+  const question = useLeaveQuestion((action) => {
+    void session
+      .discard()
+      .catch((error: unknown) => reportFailure('Couldn’t remove the draft.', error))
+      .then(() => navigation.dispatch(action));
+  });
   const hasChanges = isAttaching || session.hasChanges(content);
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (session.isEnded) navigation.dispatch(action);
-    else if (navigation.isFocused()) setPendingAction(action);
+    else if (navigation.isFocused()) question.show(action);
     else {
       // A screen that a notification opened above the Editor is going back past it.
       session.suspend(content).then(
@@ -43,29 +48,17 @@ export function DiscardGuard({ session, content, isAttaching }: DiscardGuardProp
     });
   }, [hasChanges, navigation, session]);
 
-  function discardIfConfirmed(): void {
-    const action = confirmedAction.current;
-    if (action === null) return;
-    void session
-      .discard()
-      .catch((error: unknown) => reportFailure('Couldn’t remove the draft.', error))
-      .then(() => navigation.dispatch(action));
-  }
-
   return (
     <ConfirmSheet
-      isVisible={pendingAction !== null}
+      isVisible={question.isVisible}
       title="Discard changes?"
       message="What you changed here hasn’t been saved."
       confirmLabel="Discard"
       cancelLabel="Cancel"
       isDestructive
-      onConfirm={() => {
-        if (pendingAction) confirmedAction.current = pendingAction;
-        setPendingAction(null);
-      }}
-      onCancel={() => setPendingAction(null)}
-      onHidden={discardIfConfirmed}
+      onConfirm={question.confirm}
+      onCancel={question.cancel}
+      onHidden={question.handleHidden}
     />
   );
 }
