@@ -1,9 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 
-import { toTimestamp } from '@/lib/dates/timestamps';
 import { formatCount } from '@/lib/format-quantity';
 import type { ApiRecord } from '@/lib/pc-link/api-types';
-import { createDefaultContent } from '@/lib/records/record-content';
+import { createDefaultContent, willSealContent } from '@/lib/records/record-content';
 import type { RecordType } from '@/lib/records/types';
 import { findValidationIssues, type ValidationIssue } from '@/lib/records/validation';
 
@@ -76,7 +75,7 @@ function findSaveObstacle(
   if (draft.conflict) return { dialog: 'conflict' };
   if (draft.pendingUploadCount > 0) return PENDING_UPLOAD_OBSTACLE;
   if (findDraftIssues(draft, now).length > 0) return { dialog: null };
-  const isSealing = (toTimestamp(draft.content.releaseAt) ?? 0) > now;
+  const isSealing = willSealContent(draft.content, now);
   return isSealing && !isSealConfirmed ? { dialog: 'seal' } : null;
 }
 

@@ -76,3 +76,11 @@ export function getNotifyAt(
   if (content.reminderOffsetMin === null) return null;
   return toTimestamp(content.eventAt) - content.reminderOffsetMin * 60_000;
 }
+
+/** Returns whether saving `content` at `now` seals it, which the user has to confirm. */
+export function willSealContent(
+  { releaseAt }: Pick<RecordContent, 'releaseAt'>,
+  now: number,
+): boolean {
+  return releaseAt !== null && toTimestamp(releaseAt) > now;
+}

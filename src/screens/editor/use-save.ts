@@ -2,7 +2,6 @@ import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppNavigation } from '@/hooks/use-app-navigation';
-import { toTimestamp } from '@/lib/dates/timestamps';
 import { logError } from '@/lib/log-error';
 import type { EditSession } from '@/lib/records/edit-session';
 import {
@@ -11,6 +10,7 @@ import {
   RecordSealedError,
   RecordValidationError,
 } from '@/lib/records/errors';
+import { willSealContent } from '@/lib/records/record-content';
 import type { OpenRecord, RecordContent } from '@/lib/records/types';
 import type { ValidationIssue } from '@/lib/records/validation';
 import { requestPermissionIfNeeded } from '@/lib/reminders/reminder-permissions';
@@ -104,7 +104,7 @@ export function useSave({
 
   function requestSave(): void {
     const issues = session.findIssues(content);
-    const willSeal = (toTimestamp(content.releaseAt) ?? 0) > context.services.clock.now();
+    const willSeal = willSealContent(content, context.services.clock.now());
     if (issues.length > 0) refuse(issues);
     else if (willSeal) setStatus('confirmingSeal');
     else runAndClose(() => save(content));
