@@ -7,6 +7,8 @@ import { DaystrandDevice } from '../../../modules/daystrand-device';
 import type { ExactAlarmPermission, NotificationPermission, Notifier } from '../notifier';
 
 const CHANNEL_ID = 'reminders';
+// On Android the library also lists notifications that it did not post, such as a group summary.
+const FOREIGN_ID_PREFIX = 'expo-notifications://foreign_notifications';
 const ANDROID_12_API_LEVEL = 31;
 
 /** Returns the channel with the user's own settings, which creating it again does not reset. */
@@ -73,7 +75,9 @@ export function createNotifier(): Notifier {
 
     async listDeliveredIds() {
       const notifications = await Notifications.getPresentedNotificationsAsync();
-      return notifications.map((notification) => notification.request.identifier);
+      return notifications
+        .map((notification) => notification.request.identifier)
+        .filter((identifier) => !identifier.startsWith(FOREIGN_ID_PREFIX));
     },
 
     permissionStatus: async () => ({

@@ -63,6 +63,11 @@ describe('scheduling', () => {
     expect(await notifier.listDeliveredIds()).toEqual(['record-1']);
   });
 
+  it('does not list a notification that the library did not post', async () => {
+    notificationState.deliveredIds.add('expo-notifications://foreign_notifications?tag=group&id=1');
+    expect(await notifier.listDeliveredIds()).toEqual([]);
+  });
+
   it('shows a banner with sound in the foreground', async () => {
     const [{ handleNotification }] = setNotificationHandler.mock.lastCall;
     expect(await handleNotification()).toMatchObject({
